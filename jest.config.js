@@ -1,0 +1,43 @@
+const ignoreAllBut = packages => [`/node_modules/(?!(${packages.join('|')})/)`];
+const esModules = ['lodash-es', 'uuid', 'jose', 'p-limit', 'yocto-queue'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: ['<rootDir>/(src|test/app)/**/*.test.ts?(x)'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      transformIgnorePatterns: ignoreAllBut([
+        ...esModules,
+        '@?react-native[^/]*',
+        '@react-navigation',
+        '@reduxjs',
+        'react-redux',
+        'immer',
+        'expo-checkbox',
+      ]),
+    },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/(domain|server|dev|scripts|test)/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/app/'],
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', { targets: { node: 'current' } }],
+              '@babel/preset-typescript',
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: ignoreAllBut(esModules),
+    },
+  ],
+};
