@@ -1,0 +1,2 @@
+export * from './practitioner';
+export * from './schemas';

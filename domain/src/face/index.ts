@@ -1,0 +1,3 @@
+export * from './contours';
+export * from './framing';
+export * from './shapes';

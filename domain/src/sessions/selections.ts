@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import {
+  PROCEDURE_CODES,
+  PROCEDURES,
+  ZONE_CODES,
+  ZONES,
+  zonesOfRegion,
+  type ProcedureCode,
+  type ZoneCode,
+} from '../catalog';
+import { pointSchema, type Point } from '../face';
+import { because, idSchema } from '../input';
+import type { ZonePolygons } from '../zones';
+
+const MOST_POLYGON_POINTS = 128;
+
+export interface Choice {
+  zoneCode: ZoneCode;
+  procedureCode: ProcedureCode;
+}
+
+export interface Selection extends Choice {
+  id: string;
+  /** Null when the frontal photo gave no contours and the zone was picked from the list. */
+  polygon: Point[] | null;
+}
+
+export const choiceKey = ({ zoneCode, procedureCode }: Choice): string =>
+  `${zoneCode}:${procedureCode}`;
+
+const selectionSchema = z
+  .object({
+    id: idSchema.optional(),
+    zoneCode: z.enum(ZONE_CODES),
+    procedureCode: z.enum(PROCEDURE_CODES),
+    polygon: z.array(pointSchema).min(3).max(MOST_POLYGON_POINTS).nullable().default(null),
+  })
+  .refine(({ zoneCode, procedureCode }) => PROCEDURES[procedureCode].zoneCodes.includes(zoneCode), {
+    ...because('procedure_not_offered'),
+    path: ['procedureCode'],
+  });
+
+export const selectionsSchema = z
+  .array(selectionSchema)
+  .refine(selections => new Set(selections.map(choiceKey)).size === selections.length);
+
+/** Adds a procedure to a zone, or takes it off. Both sides of a paired zone change together. */
+export function toggleChoice(
+  selections: readonly Selection[],
+  { zoneCode, procedureCode }: Choice,
+  polygons: ZonePolygons | null,
+  newId: () => string,
+): Selection[] {
+  const { region } = ZONES[zoneCode];
+  const others = selections.filter(
+    other => ZONES[other.zoneCode].region !== region || other.procedureCode !== procedureCode,
+  );
+  if (others.length < selections.length) return others;
+  const added = zonesOfRegion(region).map(({ code }) => ({
+    id: newId(),
+    zoneCode: code,
+    procedureCode,
+    polygon: polygons?.[code] ?? null,
+  }));
+  return [...others, ...added];
+}
