@@ -1,0 +1,3 @@
+import type { projection as english } from '../en/projection';
+
+export const projection: typeof english = {};

@@ -1,0 +1,4 @@
+export interface DeviceLocale {
+  /** BCP 47 tags, most preferred first. */
+  languageTags(): string[];
+}

@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(kind: 'light' | 'success' | 'warning'): void;
+}

@@ -1,0 +1,2 @@
+/** Makes a random UUID. */
+export type NewId = () => string;
