@@ -1,0 +1,3 @@
+export function ProjectionScreen(): null {
+  return null;
+}

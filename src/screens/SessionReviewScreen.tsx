@@ -1,0 +1,3 @@
+export function SessionReviewScreen(): null {
+  return null;
+}
