@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { pointSchema, type Box } from './shapes';
+import { centerOf } from './geometry';
+import { pointSchema, type Box, type Point } from './shapes';
 
 const points = (count: number): z.ZodArray<typeof pointSchema> =>
   z.array(pointSchema).length(count);
@@ -33,6 +34,12 @@ export const faceContoursSchema = z.object({
 });
 export type FaceContours = z.output<typeof faceContoursSchema>;
 
+/** Contours hold no iris, so each pupil is taken as the centre of its eye. */
+export const pupilsOf = ({ leftEye, rightEye }: FaceContours): { left: Point; right: Point } => ({
+  left: centerOf(leftEye),
+  right: centerOf(rightEye),
+});
+
 export interface DetectedFace {
   /** Positive when the nose points to the picture's right. */
   yawDeg: number;
@@ -40,5 +47,6 @@ export interface DetectedFace {
   pitchDeg: number;
   /** Positive counter-clockwise. */
   rollDeg: number;
+  /** From the upper forehead to the chin, at every angle. */
   box: Box;
 }

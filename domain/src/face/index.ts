@@ -1,3 +1,4 @@
 export * from './contours';
 export * from './framing';
+export * from './geometry';
 export * from './shapes';

@@ -1,0 +1,32 @@
+import { centerOf, containsPoint, type FaceContours } from '../face';
+import { leftHalf, rightHalf, type HalfFace } from './faceSpace';
+
+const isWithin = (value: number, min: number, max: number): boolean => value >= min && value <= max;
+
+// In pupil distances, and far wider than adult faces vary: these catch a failed fit, not a rare face.
+function hasHumanProportions(half: HalfFace): boolean {
+  const { oval, browTop, browBottom, eye, noseRoot, noseWing, noseBase, mouthCorner, underLip } =
+    half;
+  return (
+    isWithin(centerOf(browTop).y - oval[0].y, 0.15, 1.2) &&
+    isWithin(centerOf(browBottom).y, -0.7, -0.08) &&
+    isWithin(browTop[0].x - browTop[4].x, 0.3, 1.2) &&
+    isWithin(browBottom[0].x - browBottom[4].x, 0.3, 1.2) &&
+    isWithin(eye[0].x - eye[8].x, 0.2, 0.7) &&
+    isWithin(oval[7].x - eye[0].x, 0.08, 1) &&
+    isWithin(noseBase.y - noseRoot.y, 0.35, 1.4) &&
+    isWithin(noseWing.x - noseBase.x, 0.05, 0.6) &&
+    isWithin(mouthCorner.y - noseWing.y, 0.1, 0.9) &&
+    isWithin(mouthCorner.x - underLip.x, 0.15, 0.8) &&
+    isWithin(oval[18].y - underLip.y, 0.2, 1.2)
+  );
+}
+
+/** Whether contours, given in the face's own space, can be those of a face seen from the front. */
+export function isPlausibleFace(face: FaceContours): boolean {
+  const { oval, ...features } = face;
+  return (
+    [leftHalf(face), rightHalf(face)].every(hasHumanProportions) &&
+    Object.values(features).every(points => points.every(point => containsPoint(oval, point)))
+  );
+}
