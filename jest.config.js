@@ -9,7 +9,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       testMatch: ['<rootDir>/(src|test/app)/**/*.test.ts?(x)'],
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', './test/support/nativeModules.ts'],
       transformIgnorePatterns: ignoreAllBut([
         ...esModules,
         '@?react-native[^/]*',

@@ -28,7 +28,19 @@ export const colors = {
   amberWash: 'rgba(247, 198, 92, 0.14)',
   danger: '#ff8f85',
   dangerWash: 'rgba(255, 143, 133, 0.14)',
+  /** Dark enough for the checkbox's white tick. */
+  tick: '#c2586b',
 } as const;
+export type ColorName = keyof typeof colors;
+
+export const tones = {
+  neutral: { ink: 'textSoft', wash: 'surfaceStrong' },
+  accent: { ink: 'accent', wash: 'accentWash' },
+  good: { ink: 'mint', wash: 'mintWash' },
+  caution: { ink: 'amber', wash: 'amberWash' },
+  danger: { ink: 'danger', wash: 'dangerWash' },
+} as const satisfies Record<string, Record<string, ColorName>>;
+export type Tone = keyof typeof tones;
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, side: 20, xl: 28, xxl: 40 } as const;
 
@@ -43,13 +55,15 @@ export const size = {
   iconSmall: 16,
   icon: 22,
   iconLarge: 36,
+  emblem: 72,
+  dialog: 400,
   /** Forms and lists stop growing here on a tablet. */
   column: 560,
 } as const;
 
 export const opacity = { pressed: 0.65, disabled: 0.4 } as const;
 
-export const duration = { quick: 160, calm: 280 } as const;
+export const duration = { quick: 160, calm: 280, toast: 4000 } as const;
 
 export const fonts = {
   display: 'Newsreader-Medium',
@@ -63,6 +77,7 @@ export const typography = {
   heading: { fontFamily: fonts.semiBold, fontSize: 18, lineHeight: 24 },
   strong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
+  note: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
 } as const satisfies Record<string, TextStyle>;

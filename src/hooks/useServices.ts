@@ -1,10 +1,7 @@
-import { createContext, use } from 'react';
+import { createContext } from 'react';
 import type { Services } from '../services/Services';
+import { useProvided } from './useProvided';
 
 export const ServicesContext = createContext<Services | null>(null);
 
-export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) throw new Error('useServices needs a ServicesContext above it');
-  return services;
-}
+export const useServices = (): Services => useProvided(ServicesContext);

@@ -1,3 +1,20 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  back: 'Atrás',
+  close: 'Cerrar',
+  cancel: 'Cancelar',
+  done: 'Listo',
+  save: 'Guardar',
+  delete: 'Eliminar',
+  retry: 'Reintentar',
+  loading: 'Cargando',
+  recordsReminder:
+    'La ley puede exigirte conservar la historia clínica. Semblante no es el registro oficial.',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que escribiste no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

@@ -1,3 +1,20 @@
 import type { common as english } from '../en/common';
 
-export const common: typeof english = {};
+export const common: typeof english = {
+  back: 'Voltar',
+  close: 'Fechar',
+  cancel: 'Cancelar',
+  done: 'Concluir',
+  save: 'Salvar',
+  delete: 'Excluir',
+  retry: 'Tentar de novo',
+  loading: 'Carregando',
+  recordsReminder:
+    'A lei pode exigir a guarda de registros clínicos. O Semblante não é o prontuário oficial.',
+  discard: {
+    title: 'Descartar as alterações?',
+    message: 'O que você preencheu ainda não foi salvo.',
+    confirm: 'Descartar',
+    cancel: 'Continuar editando',
+  },
+};

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type ColorName } from '../../config/theme';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  detail?: string;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** A chevron unless given; null for nothing. */
+  trailing?: ReactNode;
+  /** More beneath the title. Put what it says in `aria-label` too. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  detail,
+  color = 'text',
+  leading,
+  trailing = <Icon name="chevron-right" color="textFaint" />,
+  children,
+  style,
+  ...rest
+}: ListRowProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={detail === undefined ? title : `${title}, ${detail}`}
+      {...rest}
+      style={[layout.row, styles.row, style]}
+    >
+      {leading}
+      <View style={styles.words}>
+        <Text variant="strong" color={color}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="caption" color="textFaint">
+            {detail}
+          </Text>
+        )}
+        {children}
+      </View>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: space.md },
+  words: { flex: 1, gap: space.xxs },
+});
