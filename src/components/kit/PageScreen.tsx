@@ -11,6 +11,8 @@ interface PageScreenProps {
   title: string;
   intro?: string;
   onBack(): void;
+  /** At the right end of the top bar. */
+  controls?: ReactNode;
   /** Stays in reach above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -21,13 +23,14 @@ export function PageScreen({
   title,
   intro,
   onBack,
+  controls,
   footer,
   children,
 }: PageScreenProps): ReactElement {
   return (
     <Screen>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <TopBar onBack={onBack} />
+        <TopBar onBack={onBack}>{controls}</TopBar>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[layout.column, styles.content]}

@@ -7,6 +7,8 @@ export const common = {
   delete: 'Delete',
   retry: 'Try again',
   loading: 'Loading',
+  chooseDate: 'Choose a date',
+  clearDate: 'Clear the date',
   recordsReminder:
     'The law may require you to keep clinical records. Semblante is not the official record.',
   discard: {

@@ -9,6 +9,8 @@ export const common: typeof english = {
   delete: 'Eliminar',
   retry: 'Reintentar',
   loading: 'Cargando',
+  chooseDate: 'Elegir una fecha',
+  clearDate: 'Borrar la fecha',
   recordsReminder:
     'La ley puede exigirte conservar la historia clínica. Semblante no es el registro oficial.',
   discard: {

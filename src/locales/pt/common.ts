@@ -9,6 +9,8 @@ export const common: typeof english = {
   delete: 'Excluir',
   retry: 'Tentar de novo',
   loading: 'Carregando',
+  chooseDate: 'Escolher uma data',
+  clearDate: 'Limpar a data',
   recordsReminder:
     'A lei pode exigir a guarda de registros clínicos. O Semblante não é o prontuário oficial.',
   discard: {
