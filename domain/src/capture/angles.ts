@@ -35,3 +35,13 @@ export function angleOpenedBy(faces: readonly { yawDeg: number }[]): Angle | nul
   if (faces.length !== 1) return null;
   return ANGLES.find(angle => isInWindow(angle, faces[0].yawDeg)) ?? null;
 }
+
+export const isProfile = (angle: Angle): boolean =>
+  angle === 'leftProfile' || angle === 'rightProfile';
+
+/** −1 when the nose points to the picture's left, 1 to its right, 0 at the camera. */
+export const noseDirection = (angle: Angle): number => Math.sign(YAW_WINDOWS[angle].ideal);
+
+/** The first angle with no photo, or null when all five have one. */
+export const firstMissingAngle = (photos: Partial<Record<Angle, unknown>>): Angle | null =>
+  ANGLES.find(angle => !photos[angle]) ?? null;

@@ -1,1 +1,6 @@
+export { guideFaceBox } from './advice';
+export { aimFor, type Aim } from './aim';
 export * from './angles';
+export * from './guide';
+export { turnDirection, type Instruction } from './instruction';
+export * from './still';
