@@ -1,15 +1,20 @@
-import { FRAME_ASPECT, type Box, type DetectedFace } from '../face';
+import { FRAME_ASPECT, GUIDE_FACE, standardFraming, type Box, type DetectedFace } from '../face';
 import { isProfile, YAW_WINDOWS, type Angle } from './angles';
-import { ADVICE, GUIDE_FACE } from './thresholds';
+import { ADVICE } from './thresholds';
 
 export type Advice = 'closer' | 'farther' | 'center' | 'chinUp' | 'chinDown' | 'level';
 
-/** The box of a face that fills this angle's outline. */
+const PICTURE = { width: 1000 * FRAME_ASPECT, height: 1000, contours: null };
+
+/** The part of the live picture that a framed photo of a head in the outline would show. */
+export const GUIDE_FRAMING = standardFraming({ ...PICTURE, faceBox: null });
+
+/** The box of a face in this angle's outline. The head is centred, so a turned face is not. */
 export function guideFaceBox(angle: Angle): Box {
-  const { height, centerY, profileShift } = GUIDE_FACE;
-  const width = height / FRAME_ASPECT;
-  const centerX = 0.5 + profileShift * Math.sin((YAW_WINDOWS[angle].ideal * Math.PI) / 180);
-  return { x: centerX - width / 2, y: centerY - height / 2, width, height };
+  const { height, centerY } = GUIDE_FACE;
+  const faceBox = { x: 0.5 - height / 2, y: centerY - height / 2, width: height, height };
+  const head = standardFraming({ ...PICTURE, faceBox, yawDeg: YAW_WINDOWS[angle].ideal });
+  return { ...faceBox, x: faceBox.x + 0.5 - (head.x + head.width / 2) };
 }
 
 /** Between the centres of two boxes, as a share of the picture's height. */

@@ -1,4 +1,4 @@
-export { guideFaceBox } from './advice';
+export { GUIDE_FRAMING, guideFaceBox } from './advice';
 export { aimFor, type Aim } from './aim';
 export * from './angles';
 export * from './guide';

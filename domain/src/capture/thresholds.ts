@@ -29,14 +29,6 @@ export const STEERING = {
   edgeMarginDeg: 3,
 } as const;
 
-/** Where a face that fills the outline is detected, in fractions of the picture. */
-export const GUIDE_FACE = {
-  height: 0.36,
-  centerY: 0.52,
-  /** How far its centre moves toward the nose's side in a full profile. */
-  profileShift: 0.12,
-} as const;
-
 export const ADVICE = {
   /** As a share of the guide face's height. */
   size: 0.25,

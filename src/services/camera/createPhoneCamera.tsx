@@ -44,7 +44,10 @@ export function createPhoneCamera(files: Pick<FileStore, 'uri'>): Camera {
       () => ({
         async takeStill({ photo, thumbnail }, options) {
           const taken = await photoOutput.capturePhoto(PHOTO_SETTINGS, {});
-          const size = await savePhoto(taken, { photo: pathOf(photo), thumbnail: pathOf(thumbnail) });
+          const size = await savePhoto(taken, {
+            photo: pathOf(photo),
+            thumbnail: pathOf(thumbnail),
+          });
           return { ...size, ...readStill(files.uri(photo), options) };
         },
       }),

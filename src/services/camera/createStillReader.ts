@@ -7,7 +7,10 @@ import {
 import { stillContours } from './mlKitContours';
 import { stillFace } from './mlKitFaces';
 
-type StillReader = (uri: string, options: { contours: boolean }) => Pick<Still, 'faces' | 'contours'>;
+type StillReader = (
+  uri: string,
+  options: { contours: boolean },
+) => Pick<Still, 'faces' | 'contours'>;
 
 /** Detects on a saved photo, named by its `file://` address. The models load on first use. */
 export function createStillReader(): StillReader {

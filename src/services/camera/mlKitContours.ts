@@ -1,8 +1,5 @@
-import { faceContoursSchema, type FaceContours, type Point } from '@semblante/domain';
+import { centerOf, faceContoursSchema, type FaceContours, type Point } from '@semblante/domain';
 import type { Contours, Face } from 'react-native-vision-camera-face-detector';
-
-const meanX = (points: Point[]): number =>
-  points.reduce((sum, point) => sum + point.x, 0) / points.length;
 
 const leftToRight = (points: Point[]): Point[] =>
   points[0]?.x > points[points.length - 1]?.x ? [...points].reverse() : points;
@@ -24,7 +21,7 @@ export function stillContours({ contours, frameWidth, frameHeight }: Face): Face
     part: 'EYE' | 'EYEBROW_TOP' | 'EYEBROW_BOTTOM' | 'CHEEK',
   ): { left: Point[]; right: Point[] } => {
     const [a, b] = [list(`LEFT_${part}`), list(`RIGHT_${part}`)];
-    return meanX(a) > meanX(b) ? { left: a, right: b } : { left: b, right: a };
+    return centerOf(a).x > centerOf(b).x ? { left: a, right: b } : { left: b, right: a };
   };
   const eyes = sides('EYE');
   const browTops = sides('EYEBROW_TOP');

@@ -12,7 +12,9 @@ const FAILED_FRAMES_LIMIT = 10;
  * reconfigures the session and cancels a photo in flight. It is left to the garbage collector,
  * since on Android disposing it does not detach it from the camera.
  */
-export function useFaceOutput(listeners: Pick<ViewfinderProps, 'onFaces' | 'onFault'>): CameraOutput {
+export function useFaceOutput(
+  listeners: Pick<ViewfinderProps, 'onFaces' | 'onFault'>,
+): CameraOutput {
   const latest = useRef(listeners);
   useEffect(() => {
     latest.current = listeners;
