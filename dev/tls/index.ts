@@ -1,2 +1,2 @@
 export { createAuthority, type Authority, type KeyPair } from './authority';
-export { keptCertificate, type KeptCertificate } from './keptCertificate';
+export { keptState } from './keptState';

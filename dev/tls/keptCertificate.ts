@@ -3,9 +3,9 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { isIP } from 'node:net';
 import { join } from 'node:path';
-import { createAuthority, DAY_MS, LOOPBACK_NAMES } from './authority';
+import { createAuthority, DAY_MS, LOOPBACK_NAMES, type KeyPair } from './authority';
 
-export interface KeptCertificate {
+export interface KeptCertificate extends KeyPair {
   caFile: string;
   certFile: string;
   keyFile: string;
@@ -53,5 +53,8 @@ export async function keptCertificate(
     await writeFile(files.keyFile, key, { mode: 0o600 });
     await writeFile(files.certFile, cert);
   }
-  return { ...files, ca: await read(files.caFile), spkiHash: spkiHash(await read(files.certFile)) };
+  const [ca, cert, key] = await Promise.all(
+    [files.caFile, files.certFile, files.keyFile].map(read),
+  );
+  return { ...files, ca, cert, key, spkiHash: spkiHash(cert) };
 }
