@@ -1,0 +1,43 @@
+import { LIMITS, type Size } from '@semblante/domain';
+import { HttpError } from '../http/HttpError';
+import { inTurn } from './pictureWork';
+import { encodeJpeg, openPicture, openRaster, toRaster, type Raster } from './raster';
+
+export interface PreparedPhoto extends Size {
+  jpeg: Buffer;
+  thumbnail: Buffer;
+  /** What `jpeg` was encoded from. */
+  pixels: Raster;
+}
+
+const NO_LARGER = { fit: 'inside', withoutEnlargement: true } as const;
+
+// sharp's errors carry no code, only these words.
+function refusalOf(cause: Error): HttpError {
+  if (cause.message.includes('exceeds pixel limit')) {
+    return new HttpError('image_too_many_pixels', { limit: LIMITS.imagePixels });
+  }
+  const unsupported = cause.message.includes('unsupported image format');
+  return new HttpError(unsupported ? 'image_unsupported' : 'image_unreadable', { cause });
+}
+
+async function decode(bytes: Buffer): Promise<Raster> {
+  const side = LIMITS.photoLongSide;
+  return toRaster(openPicture(bytes).resize(side, side, NO_LARGER)).catch((cause: Error) => {
+    throw refusalOf(cause);
+  });
+}
+
+/** An upload as it is stored: upright, sRGB, capped in size, and with none of its metadata. */
+export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
+  if (bytes.length === 0) throw new HttpError('image_empty');
+  return inTurn(async () => {
+    const pixels = await decode(bytes);
+    const jpeg = await encodeJpeg(pixels);
+    const thumbnail = await openRaster(pixels)
+      .resize(LIMITS.thumbnailLongSide, LIMITS.thumbnailLongSide, NO_LARGER)
+      .jpeg({ quality: 82 })
+      .toBuffer();
+    return { jpeg, thumbnail, pixels, width: pixels.width, height: pixels.height };
+  });
+}
