@@ -14,6 +14,19 @@ export const toPixels = ({ x, y }: Point, { width, height }: Size): Point => ({
   y: y * height,
 });
 
+export const toFractions = ({ x, y }: Point, { width, height }: Size): Point => ({
+  x: x / width,
+  y: y / height,
+});
+
+/** To a fifth of a pixel on the largest photo, which takes a third of the JSON. */
+export const shortened = ({ x, y }: Point): Point => ({
+  x: Math.round(x * 1e4) / 1e4,
+  y: Math.round(y * 1e4) / 1e4,
+});
+
+export const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
+
 export const centerOf = (points: readonly Point[]): Point => ({
   x: points.reduce((sum, point) => sum + point.x, 0) / points.length,
   y: points.reduce((sum, point) => sum + point.y, 0) / points.length,

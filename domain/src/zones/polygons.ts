@@ -1,5 +1,5 @@
 import { ZONE_CODES, ZONES, type ZoneCode, type ZoneDef } from '../catalog';
-import type { FaceContours, Point, Size } from '../face';
+import { shortened, type FaceContours, type Point, type Size } from '../face';
 import { faceSpaceOf, leftHalf, mirrored, rightHalf } from './faceSpace';
 import { withMargin, withRoundCorners } from './outline';
 import { isPlausibleFace } from './plausibility';
@@ -7,12 +7,6 @@ import { halfTemplate } from './template';
 
 /** Each zone's outline, in fractions of the frontal photo. */
 export type ZonePolygons = Record<ZoneCode, Point[]>;
-
-// A fifth of a pixel on the largest photo, and a third of the JSON.
-const shortened = ({ x, y }: Point): Point => ({
-  x: Math.round(x * 1e4) / 1e4,
-  y: Math.round(y * 1e4) / 1e4,
-});
 
 /** Null when there are no contours, or when they cannot be those of a face. */
 export function zonePolygons(contours: FaceContours | null, size: Size): ZonePolygons | null {
