@@ -1,3 +1,51 @@
 import type { catalog as english } from '../en/catalog';
 
-export const catalog: typeof english = {};
+export const catalog: typeof english = {
+  regions: {
+    forehead: 'Frente',
+    glabella: 'Glabela (entrecejo)',
+    temple: 'Región temporal (sien)',
+    brow: 'Cola de la ceja',
+    crowsFeet: 'Periocular (patas de gallo)',
+    tearTrough: 'Surco lagrimal (ojera)',
+    nose: 'Nariz',
+    malar: 'Región malar (pómulo)',
+    submalar: 'Submalar (mejilla)',
+    nasolabial: 'Surco nasogeniano',
+    lips: 'Labios',
+    marionette: 'Líneas de marioneta',
+    chin: 'Mentón',
+    jawline: 'Contorno mandibular',
+    masseter: 'Masetero',
+    submental: 'Submentón (papada)',
+  },
+  procedures: {
+    volumeFiller: 'Relleno voluminizador con AH',
+    foldFiller: 'Relleno de surcos',
+    lipFiller: 'Relleno de labios',
+    tearTroughFiller: 'Relleno de ojeras',
+    chinFiller: 'Relleno de mentón',
+    noseFiller: 'Rinomodelación',
+    lineToxin: 'Toxina botulínica para líneas de expresión',
+    browToxin: 'Elevación de cejas con toxina',
+    masseterToxin: 'Toxina en maseteros',
+    lowerFaceToxin: 'Toxina en tercio inferior',
+    plla: 'Ácido poli-L-láctico',
+    caha: 'Hidroxiapatita de calcio',
+    jawlineContour: 'Marcación mandibular con AH',
+    threadLift: 'Hilos tensores de PDO',
+    ultrasoundLift: 'Ultrasonido microfocalizado',
+    submentalReduction: 'Reducción de papada',
+  },
+  categories: {
+    filler: 'Rellenos',
+    botulinumToxin: 'Toxina botulínica',
+    biostimulator: 'Bioestimuladores',
+    contouring: 'Contorno',
+  },
+  cautions: {
+    vascular: 'Zona de riesgo vascular',
+    vascularAndSwelling: 'Riesgo vascular y de edema persistente',
+    highestVascular: 'Riesgo vascular máximo: necrosis cutánea y pérdida de visión',
+  },
+};

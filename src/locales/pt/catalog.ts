@@ -1,3 +1,51 @@
 import type { catalog as english } from '../en/catalog';
 
-export const catalog: typeof english = {};
+export const catalog: typeof english = {
+  regions: {
+    forehead: 'Fronte (testa)',
+    glabella: 'Glabela',
+    temple: 'Têmpora',
+    brow: 'Cauda da sobrancelha',
+    crowsFeet: 'Periorbital (pés de galinha)',
+    tearTrough: 'Sulco nasojugal (olheira)',
+    nose: 'Nariz',
+    malar: 'Malar (maçã do rosto)',
+    submalar: 'Submalar (bochecha)',
+    nasolabial: 'Sulco nasogeniano (bigode chinês)',
+    lips: 'Lábios',
+    marionette: 'Sulco labiomentual (linhas de marionete)',
+    chin: 'Mento (queixo)',
+    jawline: 'Contorno mandibular',
+    masseter: 'Masseter',
+    submental: 'Submento (papada)',
+  },
+  procedures: {
+    volumeFiller: 'Preenchimento volumizador com AH',
+    foldFiller: 'Preenchimento de sulcos',
+    lipFiller: 'Preenchimento labial',
+    tearTroughFiller: 'Preenchimento de olheiras',
+    chinFiller: 'Preenchimento de mento',
+    noseFiller: 'Rinomodelação',
+    lineToxin: 'Toxina botulínica para linhas de expressão',
+    browToxin: 'Arqueamento de sobrancelha com toxina',
+    masseterToxin: 'Toxina no masseter',
+    lowerFaceToxin: 'Toxina no terço inferior',
+    plla: 'Ácido poli-L-láctico',
+    caha: 'Hidroxiapatita de cálcio',
+    jawlineContour: 'Contorno mandibular com AH',
+    threadLift: 'Fios de sustentação de PDO',
+    ultrasoundLift: 'Ultrassom microfocado',
+    submentalReduction: 'Redução de papada',
+  },
+  categories: {
+    filler: 'Preenchedores',
+    botulinumToxin: 'Toxina botulínica',
+    biostimulator: 'Bioestimuladores',
+    contouring: 'Contorno',
+  },
+  cautions: {
+    vascular: 'Área de risco vascular',
+    vascularAndSwelling: 'Risco vascular e de edema persistente',
+    highestVascular: 'Risco vascular máximo: necrose da pele e perda de visão',
+  },
+};
