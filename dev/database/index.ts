@@ -1,0 +1,3 @@
+export { defaultDatabaseUrl } from './address';
+export { ensureDatabase } from './ensureDatabase';
+export { createScratchDatabase } from './scratchDatabase';
