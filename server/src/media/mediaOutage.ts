@@ -1,0 +1,5 @@
+import { HttpError } from '../http/HttpError';
+
+export function mediaOutage(cause: unknown): never {
+  throw new HttpError('unavailable', { cause });
+}
