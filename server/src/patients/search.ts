@@ -1,0 +1,57 @@
+import {
+  idSchema,
+  normalizeName,
+  searchWords,
+  SUGGESTION_COUNT,
+  SUGGESTION_MIN_LENGTH,
+  type Page,
+  type PatientRow,
+} from '@semblante/domain';
+import type { Knex } from 'knex';
+import { z } from 'zod';
+import type { StoredPatient } from '../database/tables';
+import { readCursor, toPage, type PageRequest } from '../http/paging';
+import { rowColumns, toPatientRow } from './patientView';
+
+const BY_NAME = ['name_normalized', 'id'];
+const cursorSchema = z.tuple([z.string().refine(name => !name.includes('\0')), idSchema]);
+
+const escapeLike = (text: string): string => text.replace(/[\\%_]/g, '\\$&');
+
+function matching(db: Knex, practitionerId: string, text: string): Knex.QueryBuilder {
+  const query = db('patients').where({ practitioner_id: practitionerId }).select(rowColumns(db));
+  for (const word of searchWords(text)) query.whereLike('name_normalized', `%${escapeLike(word)}%`);
+  return query;
+}
+
+/** The SQL twin of `searchByName`, which the app runs on its cache when it is offline. */
+export async function searchPatients(
+  db: Knex,
+  practitionerId: string,
+  text: string,
+  { cursor, limit }: PageRequest,
+): Promise<Page<PatientRow>> {
+  const query = matching(db, practitionerId, text);
+  if (cursor) query.whereRaw('(name_normalized, id) > (?, ?)', readCursor(cursor, cursorSchema));
+  const rows: StoredPatient[] = await query.orderBy(BY_NAME).limit(limit + 1);
+  const { items, next } = toPage(rows, limit, row => [row.name_normalized, row.id]);
+  return { items: items.map(toPatientRow), next };
+}
+
+/** The SQL twin of `suggestByName`. */
+export async function suggestPatients(
+  db: Knex,
+  practitionerId: string,
+  text: string,
+): Promise<PatientRow[]> {
+  if (normalizeName(text).length < SUGGESTION_MIN_LENGTH) return [];
+  const firstWord = escapeLike(searchWords(text)[0]);
+  const rows: StoredPatient[] = await matching(db, practitionerId, text)
+    .orderByRaw(
+      'case when name_normalized like ? then 0 when name_normalized like ? then 1 else 2 end',
+      [`${firstWord}%`, `% ${firstWord}%`],
+    )
+    .orderBy(BY_NAME)
+    .limit(SUGGESTION_COUNT);
+  return rows.map(toPatientRow);
+}
