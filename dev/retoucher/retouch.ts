@@ -1,8 +1,20 @@
-import { openPicture } from '../../server/src/pictures/raster';
+import { inTurn } from '../../server/src/pictures/pictureWork';
+import { openPicture, openRaster, toRaster } from '../../server/src/pictures/raster';
 import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
+import { anatomyOf } from './anatomy';
+import { fieldsFor } from './fields';
+import { treatSkin } from './skin';
+import { warp } from './warp';
 
-export const retouch = ({ picture, seed }: ModelRequest): Promise<Buffer> =>
-  openPicture(picture)
-    .blur(2 + (seed % 100) / 100)
-    .png({ compressionLevel: 1 })
-    .toBuffer();
+/** Null when no face fits the box that it is given. */
+export async function retouch(request: ModelRequest): Promise<Buffer | null> {
+  const anatomy = anatomyOf(request.face);
+  if (!anatomy) return null;
+  return inTurn(async () => {
+    const photo = await toRaster(openPicture(request.picture));
+    const fields = await fieldsFor(anatomy, request.choices, request.seed);
+    await treatSkin(photo, anatomy, fields);
+    const reshaped = await warp(photo, fields);
+    return openRaster(reshaped).png({ compressionLevel: 0 }).toBuffer();
+  });
+}

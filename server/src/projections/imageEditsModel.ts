@@ -2,6 +2,7 @@ import { Agent } from 'node:https';
 import { LIMITS } from '@semblante/domain';
 import axios, { type AxiosError } from 'axios';
 import { z } from 'zod';
+import { outboundTls } from '../tls/policy';
 import type { ModelRequest, ProjectionModel } from './ProjectionModel';
 
 interface ImageEditsSettings {
@@ -10,8 +11,8 @@ interface ImageEditsSettings {
   /** The name under which that server offers the model. */
   name: string;
   apiKey?: string;
-  /** A private certificate authority, in PEM, trusted instead of the public ones. */
-  ca?: string | Buffer;
+  /** A private certificate authority, in PEM, trusted beside the public ones. */
+  ca?: string;
 }
 
 const MOST_REPLY_BYTES = 2 * LIMITS.imageBytes;
@@ -48,7 +49,7 @@ export function createImageEditsModel(settings: ImageEditsSettings): ProjectionM
   const endpoint = editsEndpoint(settings.url);
   const client = axios.create({
     adapter: 'http',
-    httpsAgent: new Agent({ ca: settings.ca, minVersion: 'TLSv1.2', rejectUnauthorized: true }),
+    httpsAgent: new Agent(outboundTls(settings.ca)),
     headers: settings.apiKey ? { Authorization: `Bearer ${settings.apiKey}` } : {},
     proxy: false,
     maxRedirects: 0,

@@ -1,0 +1,105 @@
+import {
+  between,
+  boundsOf,
+  distance,
+  ZONES,
+  type Choice,
+  type Point,
+  type ZoneCode,
+} from '@semblante/domain';
+import { eachRow } from '../../server/src/pictures/pictureWork';
+import { distanceGrid } from '../../server/src/projections/render/distanceGrid';
+import { faded, GRID_SIDE, gridOf, type Grid } from '../../server/src/projections/render/grid';
+import { ZONE_MARGIN } from '../../server/src/projections/render/zoneMasks';
+import type { Anatomy } from './anatomy';
+import { blurred } from './blurred';
+import { amountsOf, type Amounts } from './effects';
+
+/** What happens to each cell: how far it moves, how much of its lines go, how it is relit. */
+export type Fields = Record<'moveX' | 'moveY' | 'fine' | 'folds' | 'light', Grid>;
+
+// In pupil distances.
+const LINE_REACH = 0.09;
+const HIGHLIGHT_BLUR = 0.07;
+const SHADE_DROP = 0.2;
+const LIP_THICKNESS = 0.12;
+const BRIDGE_REACH = 0.1;
+const DOME_OVERHANG = 0.25;
+
+/** 1 at the zone's middle, easing to 0 past its ends: a narrower push would notch an outline. */
+function domeOver(outline: Point[], overhang: number): Grid {
+  const box = boundsOf(outline);
+  const middle = between(box, { x: box.x + box.width, y: box.y + box.height });
+  const radius = Math.max(...outline.map(point => distance(point, middle))) + overhang;
+  const side = GRID_SIDE;
+  return gridOf(side, (_, x, y) => {
+    const spread = ((x + 0.5) / side - middle.x) ** 2 + ((y + 0.5) / side - middle.y) ** 2;
+    const height = 1 - spread / (radius * radius);
+    return height > 0 ? height * height : 0;
+  });
+}
+
+async function highlightOf(code: ZoneCode, toZone: Grid, anatomy: Anatomy): Promise<Grid> {
+  const { contours, unit } = anatomy;
+  if (code !== 'nose') return blurred(faded(toZone, 0, 0.04 * unit), HIGHLIGHT_BLUR * unit);
+  return faded(await distanceGrid([contours.noseBridge], unit), 0, BRIDGE_REACH * unit);
+}
+
+/** Down for the lower lip and up for the upper, growing from nothing at the mouth's opening. */
+async function lipSwell({ contours, unit }: Anatomy): Promise<Grid> {
+  const { upperLipTop, upperLipBottom, lowerLipTop } = contours;
+  const opening = [upperLipTop[0], ...upperLipBottom, upperLipTop[10], ...lowerLipTop.toReversed()];
+  const { side, values } = await distanceGrid([opening], unit / 2);
+  const thickness = LIP_THICKNESS * unit;
+  return gridOf(side, cell => {
+    const downward = ((values[cell + side] - values[cell - side]) * side) / 2 || 0;
+    return downward * unit * (values[cell] < thickness ? values[cell] / thickness : 1);
+  });
+}
+
+async function addZone(
+  fields: Fields,
+  anatomy: Anatomy,
+  code: ZoneCode,
+  { outward, up, swell, fine, folds, light, shade }: Amounts,
+): Promise<void> {
+  const { zones, unit, across } = anatomy;
+  const side = GRID_SIDE;
+  const toZone = await distanceGrid([zones[code]], 2 * ZONE_MARGIN * unit);
+  const reach = faded(toZone, 0.02 * unit, ZONE_MARGIN * unit).values;
+  const lines = faded(toZone, 0, LINE_REACH * unit).values;
+  const highlight = (await highlightOf(code, toZone, anatomy)).values;
+  const dome = domeOver(zones[code], DOME_OVERHANG * unit).values;
+  const swelling = swell ? (await lipSwell(anatomy)).values : null;
+  const leftward = ZONES[code].side === 'right' ? -outward : outward;
+  const moveX = leftward * across.x + up * across.y;
+  const moveY = leftward * across.y - up * across.x;
+  const drop = Math.round(SHADE_DROP * unit * side) * side;
+
+  await eachRow(0, side, y => {
+    for (let cell = y * side; cell < (y + 1) * side; cell += 1) {
+      if (reach[cell] === 0) continue;
+      const push = reach[cell] * dome[cell];
+      const under = cell < drop ? 0 : highlight[cell - drop] * (1 - highlight[cell]);
+      fields.moveX.values[cell] += push * moveX;
+      fields.moveY.values[cell] += push * (moveY + (swelling ? swell * swelling[cell] : 0));
+      fields.fine.values[cell] += (1 - fields.fine.values[cell]) * fine * lines[cell];
+      fields.folds.values[cell] += (1 - fields.folds.values[cell]) * folds * lines[cell];
+      fields.light.values[cell] += reach[cell] * (light * highlight[cell] - shade * under);
+    }
+  });
+}
+
+export async function fieldsFor(
+  anatomy: Anatomy,
+  choices: readonly Choice[],
+  seed: number,
+): Promise<Fields> {
+  const zero = (): Grid => ({ side: GRID_SIDE, values: new Float32Array(GRID_SIDE ** 2) });
+  const fields = { moveX: zero(), moveY: zero(), fine: zero(), folds: zero(), light: zero() };
+  for (const code of new Set(choices.map(choice => choice.zoneCode))) {
+    const ofZone = choices.filter(choice => choice.zoneCode === code);
+    await addZone(fields, anatomy, code, amountsOf(ofZone, seed));
+  }
+  return fields;
+}

@@ -1,0 +1,95 @@
+import { setImmediate } from 'node:timers/promises';
+import { eachRow } from '../../server/src/pictures/pictureWork';
+import { CHANNELS, openRaster, toRaster, type Raster } from '../../server/src/pictures/raster';
+import { distanceGrid } from '../../server/src/projections/render/distanceGrid';
+import {
+  channelGrids,
+  faded,
+  gridOf,
+  stretchedRows,
+  type Grid,
+} from '../../server/src/projections/render/grid';
+import type { Anatomy } from './anatomy';
+import { blurred } from './blurred';
+import type { Fields } from './fields';
+
+// Blurs, in pupil distances. Lines are the band between the first and one of the others.
+const PORES = 0.004;
+const FINE_LINES = 0.03;
+const FOLDS = 0.085;
+/** What differs from the skin around it by this share is more likely a hair or a mole than a line. */
+const FEATURE_CONTRAST = 0.36;
+/** Highlights are lowered less than shadows are lifted, or skin turns matte. */
+const HIGHLIGHT_SHARE = 0.5;
+
+const product = (a: Grid, b: Grid): Grid => gridOf(a.side, cell => a.values[cell] * b.values[cell]);
+
+/** 1 on the face and under the chin, and 0 on eyes, brows, nostrils and lips. */
+async function bareSkin({ contours, zones, unit }: Anatomy): Promise<Grid> {
+  const features = [
+    contours.leftEye,
+    contours.rightEye,
+    [...contours.leftBrowTop, ...contours.leftBrowBottom.toReversed()],
+    [...contours.rightBrowTop, ...contours.rightBrowBottom.toReversed()],
+    contours.noseBottom,
+    zones.lips,
+  ];
+  const toFeature = await distanceGrid(features, 0.1 * unit);
+  const toFace = await distanceGrid([contours.oval, zones.forehead, zones.submental], 0.1 * unit);
+  const face = faded(blurred(faded(toFace, 0, 0.03 * unit), 0.04 * unit), 1, 0.6);
+  return product(faded(toFeature, 0.08 * unit, 0.025 * unit), face);
+}
+
+/** The skin's colour around each cell, which neither hair nor wall bleeds into. */
+async function skinTones(colours: Grid[], skin: Grid, sigma: number): Promise<Grid[]> {
+  const weights = blurred(skin, sigma).values;
+  const tones: Grid[] = [];
+  for (const { side, values } of colours) {
+    await setImmediate();
+    const sums = blurred(product({ side, values }, skin), sigma).values;
+    tones.push(gridOf(side, cell => (sums[cell] + values[cell] / 100) / (weights[cell] + 1 / 100)));
+  }
+  return tones;
+}
+
+/** Softens lines and relights, in place. Pores are finer than what it takes out, so they stay. */
+export async function treatSkin(photo: Raster, anatomy: Anatomy, fields: Fields): Promise<void> {
+  const channels = CHANNELS;
+  const { width: side, data } = photo;
+  const pixels = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
+  const poreless = await toRaster(
+    openRaster(photo).blur({
+      sigma: Math.max(0.6, PORES * anatomy.unit * side),
+      precision: 'float',
+    }),
+  );
+  const colours = await channelGrids(photo);
+  const skin = await bareSkin(anatomy);
+  const rowsOf = (grids: Grid[]): ((y: number) => Float32Array[]) => {
+    const readers = grids.map(grid => stretchedRows(grid, side));
+    return y => readers.map(read => read(y));
+  };
+  const nearTones = rowsOf(await skinTones(colours, skin, FINE_LINES * anatomy.unit));
+  const wideTones = rowsOf(await skinTones(colours, skin, FOLDS * anatomy.unit));
+  const amounts = rowsOf([product(fields.fine, skin), product(fields.folds, skin), fields.light]);
+
+  await eachRow(0, side, y => {
+    const [fine, folds, light] = amounts(y);
+    let near: Float32Array[] | undefined;
+    let wide: Float32Array[] | undefined;
+    for (let x = 0, at = y * side * channels; x < side; x += 1, at += channels) {
+      if (fine[x] === 0 && folds[x] === 0 && light[x] === 0) continue;
+      near ??= nearTones(y);
+      wide ??= wideTones(y);
+      const contrast = (1 - poreless.data[at] / (wide[0][x] + 1)) / FEATURE_CONTRAST;
+      const isSkin = 1 / (1 + contrast * contrast * contrast * contrast);
+      for (let c = 0; c < channels; c += 1) {
+        const smooth = poreless.data[at + c];
+        const line = fine[x] * (near[c][x] - smooth);
+        const fold = folds[x] * (wide[c][x] - smooth - line);
+        const lift = line + (fold < 0 ? fold * HIGHLIGHT_SHARE : fold);
+        pixels[at + c] = (pixels[at + c] + isSkin * lift) * (1 + isSkin * light[x]);
+      }
+    }
+  });
+}

@@ -1,0 +1,115 @@
+import { eachRow } from '../../pictures/pictureWork';
+import { averaged, gridOf, samplerOf, type Grid } from './grid';
+import { LeastSquares } from './LeastSquares';
+
+/** How the reply moved the face: scaled about the centre, then shifted by a fraction of the side. */
+export interface Drift {
+  shiftX: number;
+  shiftY: number;
+  scaleX: number;
+  scaleY: number;
+}
+
+const NO_DRIFT: Drift = { shiftX: 0, shiftY: 0, scaleX: 1, scaleY: 1 };
+const MOST_SHIFT = 0.15;
+const MOST_ZOOM = 0.25;
+const LEAST_LIKENESS = 0.7;
+
+const COARSEST_SIDE = 16;
+const MOST_STEPS = 12;
+const SETTLED_CELLS = 0.02;
+const DETAIL_RADIUS = 4;
+/** A difference of this many levels counts half: it is more likely an edit than a drift. */
+const OUTLIER_LEVELS = 12;
+
+/** The reply with its drift undone; NaN where it shows nothing of the crop. */
+export function undrifted(reply: Grid, { shiftX, shiftY, scaleX, scaleY }: Drift): Grid {
+  const { side } = reply;
+  const centre = (side - 1) / 2;
+  const sample = samplerOf(reply);
+  return gridOf(side, (_, column, row) => {
+    const x = centre + (column - centre) * scaleX + shiftX * side;
+    const y = centre + (row - centre) * scaleY + shiftY * side;
+    return x < -0.5 || y < -0.5 || x > side - 0.5 || y > side - 0.5 ? NaN : sample(x, y);
+  });
+}
+
+const halved = ({ side, values }: Grid): Grid =>
+  gridOf(side / 2, (_, x, y) => {
+    const at = 2 * (y * side + x);
+    return (values[at] + values[at + 1] + values[at + side] + values[at + side + 1]) / 4;
+  });
+
+/** Shapes without their lighting, so that a tint does not pass for a drift. */
+function detailOf(grid: Grid): Grid {
+  const lighting = averaged(grid, DETAIL_RADIUS).values;
+  return gridOf(grid.side, cell => grid.values[cell] - lighting[cell]);
+}
+
+/** One Gauss-Newton step: the shift and growth, in cells, that are still between the two. */
+async function remainder(sent: Grid, reply: Grid, anchor: Grid): Promise<number[]> {
+  const { side, values } = sent;
+  const fit = new LeastSquares(5);
+  const { features } = fit;
+  await eachRow(1, side - 1, y => {
+    for (let x = 1, cell = y * side + 1; x < side - 1; x += 1, cell += 1) {
+      const difference = reply.values[cell] - values[cell];
+      const weight = anchor.values[cell] / (1 + (difference * difference) / OUTLIER_LEVELS ** 2);
+      if (!(weight > 0)) continue;
+      features[0] = (values[cell + 1] - values[cell - 1]) / 2;
+      features[1] = (values[cell + side] - values[cell - side]) / 2;
+      features[2] = features[0] * ((x + 0.5) / side - 0.5);
+      features[3] = features[1] * ((y + 0.5) / side - 0.5);
+      // Takes up a change of contrast.
+      features[4] = values[cell];
+      fit.add(difference, weight);
+    }
+  });
+  return fit.solve(0.01).slice(0, 4);
+}
+
+/** From coarse to fine: each size starts from what the one half as large found. */
+async function measureDrift(sent: Grid, reply: Grid, anchor: Grid): Promise<Drift> {
+  const { side } = sent;
+  let drift =
+    side > COARSEST_SIDE
+      ? await measureDrift(halved(sent), halved(reply), halved(anchor))
+      : NO_DRIFT;
+  const [sentDetail, replyDetail] = [sent, reply].map(detailOf);
+  for (let step = 0; step < MOST_STEPS; step += 1) {
+    const cells = await remainder(sentDetail, undrifted(replyDetail, drift), anchor);
+    const [shiftX, shiftY, growX, growY] = cells.map(count => count / side);
+    drift = {
+      shiftX: drift.shiftX - shiftX * drift.scaleX,
+      shiftY: drift.shiftY - shiftY * drift.scaleY,
+      scaleX: drift.scaleX * (1 - growX),
+      scaleY: drift.scaleY * (1 - growY),
+    };
+    if (cells.every(count => Math.abs(count) < SETTLED_CELLS)) break;
+  }
+  return drift;
+}
+
+/** 1 for the same shapes, near 0 for unrelated ones. Two featureless pictures are alike. */
+function likeness(sent: Grid, reply: Grid, anchor: Grid): number {
+  let shared = 1;
+  let total = 1;
+  anchor.values.forEach((weight, cell) => {
+    const a = sent.values[cell];
+    const b = reply.values[cell];
+    shared += weight * (2 * a * b + 1) || 0;
+    total += weight * (a * a + b * b + 1) || 0;
+  });
+  return shared / total;
+}
+
+/** Takes brightness grids. Null when no shift and scale make the reply the same face. */
+export async function align(sent: Grid, reply: Grid, anchor: Grid): Promise<Drift | null> {
+  const drift = await measureDrift(sent, reply, anchor);
+  const lined = undrifted(detailOf(halved(reply)), drift);
+  const matches =
+    [drift.shiftX, drift.shiftY].every(shift => Math.abs(shift) <= MOST_SHIFT) &&
+    [drift.scaleX, drift.scaleY].every(scale => Math.abs(scale - 1) <= MOST_ZOOM) &&
+    likeness(detailOf(halved(sent)), lined, halved(anchor)) >= LEAST_LIKENESS;
+  return matches ? drift : null;
+}
