@@ -14,6 +14,8 @@ module.exports = {
         ...esModules,
         '@?react-native[^/]*',
         '@react-navigation',
+        '@bugsnag',
+        '@dr.pogodin',
         '@reduxjs',
         'react-redux',
         'immer',

@@ -1,1 +1,59 @@
-export const account = {};
+export const account = {
+  tagline: 'Show the plan before the treatment.',
+  pitch:
+    'Guided photos, anatomical zones and an illustrative simulation, for facial harmonization consultations.',
+  createAccount: 'Create account',
+  registerIntro: 'Free, for health professionals.',
+  signIn: 'Sign in',
+  name: 'Full name',
+  email: 'Email',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  showTyping: 'Show the characters',
+  hideTyping: 'Hide the characters',
+  profession: 'Profession',
+  professions: {
+    dermatologist: 'Dermatologist',
+    surgeon: 'Surgeon',
+    biomedical: 'Biomedical professional',
+    dentist: 'Dentist',
+    other: 'Other',
+  },
+  consent:
+    'I consent to the processing of my personal data as the privacy terms describe, under Brazil’s data protection law (LGPD).',
+  readTerms: 'Read the privacy terms',
+  reset: {
+    link: 'Forgot your password?',
+    title: 'Reset password',
+    intro: 'We will email you a 6-digit code.',
+    send: 'Send code',
+    sent: 'If {{email}} has an account, a code is on its way.',
+    code: 'Code',
+    newPassword: 'New password',
+    confirm: 'Save and sign in',
+    again: 'Ask for another code',
+  },
+  title: 'Account',
+  profile: 'Profile',
+  language: 'Language',
+  systemLanguage: 'System',
+  consentedOn: 'Accepted on {{date}}',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your patients and photos will be removed from this device. What has been synced stays in your account.',
+    drafts_one: '{{count}} draft session will be lost.',
+    drafts_other: '{{count}} draft sessions will be lost.',
+    changes_one: '{{count}} change that has not synced will be lost.',
+    changes_other: '{{count}} changes that have not synced will be lost.',
+  },
+  deletion: {
+    title: 'Delete my account and data',
+    intro:
+      'Your access ends at once. Your patients, sessions and photos are erased within 15 days, and we confirm it by email.',
+    hint: 'Enter your password to confirm. This cannot be undone.',
+    confirm: 'Delete everything',
+    done: 'Your account was deleted. We will confirm it by email.',
+  },
+};
