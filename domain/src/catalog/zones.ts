@@ -38,7 +38,7 @@ export interface ZoneDef {
 
 export const REGIONS = Object.keys(IS_PAIRED) as Region[];
 
-const isPaired = (region: Region): region is PairedRegion => IS_PAIRED[region];
+export const isPaired = (region: Region): region is PairedRegion => IS_PAIRED[region];
 
 export function zonesOfRegion(region: Region): ZoneDef[] {
   const shared = {

@@ -2,10 +2,12 @@ import { z } from 'zod';
 import {
   PROCEDURE_CODES,
   PROCEDURES,
+  REGIONS,
   ZONE_CODES,
   ZONES,
   zonesOfRegion,
   type ProcedureCode,
+  type Region,
   type ZoneCode,
 } from '../catalog';
 import { pointSchema, type Point } from '../face';
@@ -63,4 +65,20 @@ export function toggleChoice(
     polygon: polygons?.[code] ?? null,
   }));
   return [...others, ...added];
+}
+
+export interface RegionPlan {
+  region: Region;
+  procedureCodes: ProcedureCode[];
+}
+
+/** The choices as people read them: one entry a region, both sides together, in catalog order. */
+export function planByRegion(choices: readonly Choice[]): RegionPlan[] {
+  return REGIONS.flatMap(region => {
+    const onRegion = choices.filter(({ zoneCode }) => ZONES[zoneCode].region === region);
+    const procedureCodes = PROCEDURE_CODES.filter(code =>
+      onRegion.some(({ procedureCode }) => procedureCode === code),
+    );
+    return procedureCodes.length > 0 ? [{ region, procedureCodes }] : [];
+  });
 }

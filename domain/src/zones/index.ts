@@ -1,1 +1,2 @@
 export * from './polygons';
+export * from './zoneAt';

@@ -1,4 +1,16 @@
 export const catalog = {
+  angles: {
+    frontal: 'Frontal',
+    left34: 'Left three-quarter',
+    leftProfile: 'Left profile',
+    right34: 'Right three-quarter',
+    rightProfile: 'Right profile',
+  },
+  sides: {
+    left: '{{region}}, left',
+    right: '{{region}}, right',
+    center: '{{region}}',
+  },
   regions: {
     forehead: 'Forehead',
     glabella: 'Glabella',

@@ -1,6 +1,18 @@
 import type { catalog as english } from '../en/catalog';
 
 export const catalog: typeof english = {
+  angles: {
+    frontal: 'Frontal',
+    left34: 'Tres cuartos izquierdo',
+    leftProfile: 'Perfil izquierdo',
+    right34: 'Tres cuartos derecho',
+    rightProfile: 'Perfil derecho',
+  },
+  sides: {
+    left: '{{region}}, lado izquierdo',
+    right: '{{region}}, lado derecho',
+    center: '{{region}}',
+  },
   regions: {
     forehead: 'Frente',
     glabella: 'Glabela (entrecejo)',

@@ -1,6 +1,18 @@
 import type { catalog as english } from '../en/catalog';
 
 export const catalog: typeof english = {
+  angles: {
+    frontal: 'Frontal',
+    left34: 'Três quartos esquerdo',
+    leftProfile: 'Perfil esquerdo',
+    right34: 'Três quartos direito',
+    rightProfile: 'Perfil direito',
+  },
+  sides: {
+    left: '{{region}}, lado esquerdo',
+    right: '{{region}}, lado direito',
+    center: '{{region}}',
+  },
   regions: {
     forehead: 'Fronte (testa)',
     glabella: 'Glabela',
