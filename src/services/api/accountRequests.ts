@@ -1,5 +1,5 @@
-import type { PatientRow } from '@semblante/domain';
-import type { AxiosInstance } from 'axios';
+import { singleLineSchema, type PatientQuery, type PatientRow } from '@semblante/domain';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { AccountApi } from './ApiClient';
 import { bodyOf, done } from './createHttp';
 import { DEADLINE_MS } from './deadline';
@@ -9,6 +9,12 @@ const LIST = { expects: 'items' };
 
 const patient = (id: string): string => `/patients/${encodeURIComponent(id)}`;
 const session = (id: string): string => `/sessions/${encodeURIComponent(id)}`;
+
+// Cleaned first, because half an emoji cannot be put into an address.
+const search = ({ q = '', ...page }: PatientQuery): AxiosRequestConfig => ({
+  ...LIST,
+  params: { ...page, q: singleLineSchema.parse(q) },
+});
 
 export function accountRequests(http: AxiosInstance): Omit<AccountApi, 'close'> {
   const upload = <Body>(url: string, json: object, file: string, timeout: number): Promise<Body> =>
@@ -20,11 +26,9 @@ export function accountRequests(http: AxiosInstance): Omit<AccountApi, 'close'> 
     deleteAccount: () => done(http.delete('/account')),
     listChanges: since => bodyOf(http.get('/changes', { expects: 'cursor', params: { since } })),
 
-    listPatients: params => bodyOf(http.get('/patients', { ...LIST, params })),
-    async suggestPatients(q) {
-      const options = { ...LIST, params: { q } };
-      return (await http.get<{ items: PatientRow[] }>('/patients/suggest', options)).data.items;
-    },
+    listPatients: query => bodyOf(http.get('/patients', search(query))),
+    suggestPatients: async q =>
+      (await http.get<{ items: PatientRow[] }>('/patients/suggest', search({ q }))).data.items,
     getPatient: id => bodyOf(http.get(patient(id), RECORD)),
     createPatient: fields => bodyOf(http.post('/patients', fields, RECORD)),
     updatePatient: (id, changes) => bodyOf(http.put(patient(id), changes, RECORD)),

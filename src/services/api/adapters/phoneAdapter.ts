@@ -1,4 +1,5 @@
 import type { AxiosAdapter } from 'axios';
+import { DeviceEventEmitter } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { FileStore } from '../../files/FileStore';
 import { ApiError } from '../ApiError';
@@ -30,6 +31,8 @@ export function createPhoneAdapter(files: FileStore): AxiosAdapter {
       ...(path && { path }),
     }).fetch(method, url, headers, photo ? form(photo, json) : json);
     signal?.addEventListener?.('abort', () => task.cancel());
+    // blob-util never removes this listener, which would keep every request and reply in memory.
+    DeviceEventEmitter.removeAllListeners('ReactNativeBlobUtilProgress');
 
     const response = await task;
     const reply = { status: response.info().status, headers: response.info().headers };
