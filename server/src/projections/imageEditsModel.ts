@@ -3,6 +3,7 @@ import { LIMITS } from '@semblante/domain';
 import axios, { type AxiosError } from 'axios';
 import { z } from 'zod';
 import { outboundTls } from '../tls/policy';
+import { ModelError } from './ModelError';
 import type { ModelRequest, ProjectionModel } from './ProjectionModel';
 
 interface ImageEditsSettings {
@@ -63,15 +64,14 @@ export function createImageEditsModel(settings: ImageEditsSettings): ProjectionM
     async edit(request) {
       const { status, data } = await client
         .post<unknown>(endpoint, editForm(settings.name, request), { signal: request.signal })
-        .catch(({ code, message }: AxiosError) => {
-          // The original error holds the request, so logging it would log the face and the key.
-          throw new Error(`The request to the model failed (${code}): ${message}`);
+        .catch(({ code = 'REQUEST_FAILED' }: AxiosError) => {
+          // The original error holds the request, with the face and the key.
+          throw new ModelError(code);
         });
       if (moderationReply.safeParse(data).success) return null;
+      if (status !== 200) throw new ModelError(`STATUS_${status}`);
       const reply = pictureReply.safeParse(data);
-      if (status !== 200 || !reply.success) {
-        throw new Error(`The model answered ${status} with no picture`);
-      }
+      if (!reply.success) throw new ModelError('NO_PICTURE');
       return Buffer.from(reply.data.data[0].b64_json, 'base64');
     },
   };

@@ -1,6 +1,7 @@
 import type { Box } from '@semblante/domain';
 import { eachRow } from '../../pictures/pictureWork';
 import { CHANNELS, openPicture, openRaster, toRaster, type Raster } from '../../pictures/raster';
+import { ModelError } from '../ModelError';
 import { align, undrifted, type Drift } from './align';
 import type { FaceCrop } from './faceCrop';
 import { brightnessOf, channelGrids, stretchedRows, type Grid } from './grid';
@@ -77,12 +78,14 @@ export async function mergeReply(
 ): Promise<Raster | null> {
   const reply = await toRaster(
     openPicture(replyBytes).resize(sent.width, sent.height, { fit: 'fill' }),
-  );
+  ).catch(() => {
+    throw new ModelError('UNREADABLE_PICTURE');
+  });
   const sentColours = await channelGrids(sent);
   const replyColours = await channelGrids(reply);
   const [sentShades, replyShades] = [sentColours, replyColours].map(brightnessOf);
   if (contrastOf(replyShades) < LEAST_CONTRAST * contrastOf(sentShades)) {
-    throw new Error("The model's picture is blank");
+    throw new ModelError('BLANK_PICTURE');
   }
 
   const masks = await zoneMasks(crop);
