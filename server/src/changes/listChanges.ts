@@ -1,8 +1,8 @@
 import type { Changes } from '@semblante/domain';
 import type { Knex } from 'knex';
-import type { StoredPatient, TombstoneRow } from '../database/tables';
+import type { TombstoneRow } from '../database/tables';
 import { HttpError } from '../http/HttpError';
-import { patientColumns, toPatient } from '../patients/patientView';
+import { toPatient } from '../patients/patientView';
 
 export const PATIENTS_PER_REPLY = 500;
 
@@ -21,8 +21,7 @@ export async function listChanges(
     .where({ practitioner_id: practitionerId })
     .whereBetween('revision', [from, account.revision])
     .orderBy('revision')
-    .limit(PATIENTS_PER_REPLY)
-    .select<StoredPatient[]>(patientColumns(db));
+    .limit(PATIENTS_PER_REPLY);
   const upTo = patients[PATIENTS_PER_REPLY - 1]?.revision ?? account.revision;
   const tombstones = await db('tombstones')
     .where({ practitioner_id: practitionerId })

@@ -8,9 +8,5 @@ const migrationSource: Knex.MigrationSource<string> = {
 };
 
 export async function migrate(db: Knex): Promise<void> {
-  await db.transaction(async trx => {
-    // Knex's own lock is a table, which two servers on a new database would both try to create.
-    await trx.raw(`select pg_advisory_xact_lock(hashtext('semblante migrations'))`);
-    await trx.migrate.latest({ migrationSource });
-  });
+  await db.migrate.latest({ migrationSource });
 }

@@ -57,7 +57,6 @@ export interface DeletionRequestRow extends OwnedRow {
 export interface StoredPatient extends OwnedRow {
   name: string;
   name_normalized: string;
-  /** A string only when read through `patientColumns`; pg would make it a local `Date`. */
   birth_date: string | null;
   sex: Sex | null;
   phone: string | null;

@@ -3,15 +3,18 @@ import type { Knex } from 'knex';
 import type { StoredPatient } from '../database/tables';
 import { HttpError } from '../http/HttpError';
 
-const ROW_COLUMNS = `id, name, name_normalized, image_consent_at, last_session_at,
-  to_char(birth_date, 'YYYY-MM-DD') as birth_date`;
+/** All that a list reads. Notes can be long, and no list shows them. */
+export const LISTED_COLUMNS = [
+  'id',
+  'name',
+  'name_normalized',
+  'birth_date',
+  'image_consent_at',
+  'last_session_at',
+] as const;
+export type ListedPatient = Pick<StoredPatient, (typeof LISTED_COLUMNS)[number]>;
 
-export const rowColumns = (db: Knex): Knex.Raw => db.raw(ROW_COLUMNS);
-
-export const patientColumns = (db: Knex): Knex.Raw =>
-  db.raw(`${ROW_COLUMNS}, sex, phone, notes, revision, created_at, updated_at`);
-
-export const toPatientRow = (stored: StoredPatient): PatientRow => ({
+export const toPatientRow = (stored: ListedPatient): PatientRow => ({
   id: stored.id,
   name: stored.name,
   birthDate: stored.birth_date,
@@ -29,9 +32,7 @@ export const toPatient = (stored: StoredPatient): Patient => ({
 });
 
 export async function readPatient(db: Knex, practitionerId: string, id: string): Promise<Patient> {
-  const [stored] = await db('patients')
-    .where({ id, practitioner_id: practitionerId })
-    .select<StoredPatient[]>(patientColumns(db));
+  const stored = await db('patients').where({ id, practitioner_id: practitionerId }).first();
   if (!stored) throw new HttpError('not_found');
   return toPatient(stored);
 }

@@ -9,9 +9,8 @@ import {
 } from '@semblante/domain';
 import type { Knex } from 'knex';
 import { z } from 'zod';
-import type { StoredPatient } from '../database/tables';
 import { readCursor, toPage, type PageRequest } from '../http/paging';
-import { rowColumns, toPatientRow } from './patientView';
+import { LISTED_COLUMNS, toPatientRow, type ListedPatient } from './patientView';
 
 const BY_NAME = ['name_normalized', 'id'];
 const cursorSchema = z.tuple([z.string().refine(name => !name.includes('\0')), idSchema]);
@@ -19,7 +18,7 @@ const cursorSchema = z.tuple([z.string().refine(name => !name.includes('\0')), i
 const escapeLike = (text: string): string => text.replace(/[\\%_]/g, '\\$&');
 
 function matching(db: Knex, practitionerId: string, text: string): Knex.QueryBuilder {
-  const query = db('patients').where({ practitioner_id: practitionerId }).select(rowColumns(db));
+  const query = db('patients').where({ practitioner_id: practitionerId }).select(LISTED_COLUMNS);
   for (const word of searchWords(text)) query.whereLike('name_normalized', `%${escapeLike(word)}%`);
   return query;
 }
@@ -33,7 +32,7 @@ export async function searchPatients(
 ): Promise<Page<PatientRow>> {
   const query = matching(db, practitionerId, text);
   if (cursor) query.whereRaw('(name_normalized, id) > (?, ?)', readCursor(cursor, cursorSchema));
-  const rows: StoredPatient[] = await query.orderBy(BY_NAME).limit(limit + 1);
+  const rows: ListedPatient[] = await query.orderBy(BY_NAME).limit(limit + 1);
   const { items, next } = toPage(rows, limit, row => [row.name_normalized, row.id]);
   return { items: items.map(toPatientRow), next };
 }
@@ -46,7 +45,7 @@ export async function suggestPatients(
 ): Promise<PatientRow[]> {
   if (normalizeName(text).length < SUGGESTION_MIN_LENGTH) return [];
   const firstWord = escapeLike(searchWords(text)[0]);
-  const rows: StoredPatient[] = await matching(db, practitionerId, text)
+  const rows: ListedPatient[] = await matching(db, practitionerId, text)
     .orderByRaw(
       'case when name_normalized like ? then 0 when name_normalized like ? then 1 else 2 end',
       [`${firstWord}%`, `% ${firstWord}%`],
