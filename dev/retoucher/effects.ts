@@ -11,8 +11,8 @@ interface Effects {
 
 // prettier-ignore
 export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = {
-  forehead: { lineToxin: { lines: { fine: 0.75, folds: 0.4 }, volume: { light: 0.02 } } },
-  glabella: { lineToxin: { lines: { fine: 0.75, folds: 0.5 }, volume: { light: 0.03 } } },
+  forehead: { lineToxin: { lines: { fine: 0.66, folds: 0.15 }, volume: { light: 0.02 } } },
+  glabella: { lineToxin: { lines: { fine: 0.72, folds: 0.3 }, volume: { light: 0.03 } } },
   temple: {
     volumeFiller: { shape: { outward: 0.025 }, volume: { light: 0.08 } },
     plla: { shape: { outward: 0.015 }, lines: { fine: 0.4 }, volume: { light: 0.055 } },
@@ -22,11 +22,11 @@ export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = 
     threadLift: { shape: { outward: 0.012, up: 0.04 } },
     ultrasoundLift: { shape: { up: 0.02 }, lines: { fine: 0.3 } },
   },
-  crowsFeet: { lineToxin: { lines: { fine: 0.75, folds: 0.4 }, volume: { light: 0.035 } } },
-  tearTrough: { tearTroughFiller: { lines: { fine: 0.3, folds: 0.6 }, volume: { light: 0.05 } } },
+  crowsFeet: { lineToxin: { lines: { fine: 0.68, folds: 0.2 }, volume: { light: 0.03 } } },
+  tearTrough: { tearTroughFiller: { lines: { fine: 0.25, folds: 0.6 }, volume: { light: 0.04 } } },
   nose: { noseFiller: { shape: { up: 0.012 }, volume: { light: 0.07 } } },
   malar: {
-    volumeFiller: { shape: { outward: 0.024, up: 0.018 }, lines: { folds: 0.3 }, volume: { light: 0.07, shade: 0.035 } },
+    volumeFiller: { shape: { outward: 0.024, up: 0.018 }, lines: { folds: 0.2 }, volume: { light: 0.06, shade: 0.035 } },
     plla: { shape: { outward: 0.01, up: 0.012 }, lines: { fine: 0.45, folds: 0.3 }, volume: { light: 0.04 } },
     caha: { shape: { outward: 0.015, up: 0.014 }, lines: { fine: 0.4 }, volume: { light: 0.05, shade: 0.025 } },
     threadLift: { shape: { outward: 0.018, up: 0.032 }, volume: { light: 0.04, shade: 0.03 } },
@@ -39,28 +39,29 @@ export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = 
     ultrasoundLift: { shape: { up: 0.018 }, lines: { fine: 0.35, folds: 0.25 }, volume: { light: 0.035 } },
   },
   nasolabial: {
-    foldFiller: { lines: { fine: 0.25, folds: 0.65 }, volume: { light: 0.035 } },
+    foldFiller: { lines: { fine: 0.25, folds: 0.6 }, volume: { light: 0.035 } },
     plla: { lines: { fine: 0.35, folds: 0.4 }, volume: { light: 0.025 } },
     caha: { lines: { fine: 0.3, folds: 0.5 }, volume: { light: 0.03 } },
   },
-  lips: { lipFiller: { shape: { swell: 0.03 }, volume: { light: 0.03 } } },
+  lips: { lipFiller: { shape: { swell: 0.028 }, volume: { light: 0.03 } } },
   marionette: {
-    foldFiller: { shape: { up: 0.012 }, lines: { fine: 0.25, folds: 0.65 }, volume: { light: 0.045 } },
+    foldFiller: { shape: { up: 0.012 }, lines: { fine: 0.25, folds: 0.6 }, volume: { light: 0.045 } },
     lowerFaceToxin: { shape: { up: 0.035 }, lines: { folds: 0.3 }, volume: { light: 0.025 } },
     plla: { lines: { fine: 0.35, folds: 0.4 }, volume: { light: 0.035 } },
     caha: { lines: { fine: 0.3, folds: 0.5 }, volume: { light: 0.04 } },
   },
   chin: {
-    chinFiller: { shape: { up: -0.05 }, lines: { folds: 0.25 }, volume: { light: 0.045 } },
+    chinFiller: { shape: { up: -0.042 }, lines: { folds: 0.25 }, volume: { light: 0.045 } },
     lowerFaceToxin: { shape: { up: -0.015 }, lines: { fine: 0.65, folds: 0.45 } },
     caha: { shape: { up: -0.028 }, lines: { fine: 0.4 }, volume: { light: 0.03 } },
   },
+  // Straight up: a sideways push would also dent the neck where it meets the jaw.
   jawline: {
-    jawlineContour: { shape: { outward: -0.026, up: 0.016 }, lines: { folds: 0.35 }, volume: { light: 0.06, shade: 0.06 } },
-    plla: { shape: { outward: -0.014, up: 0.01 }, lines: { fine: 0.4, folds: 0.25 } },
-    caha: { shape: { outward: -0.018, up: 0.012 }, lines: { fine: 0.35 }, volume: { light: 0.04, shade: 0.03 } },
-    threadLift: { shape: { outward: -0.022, up: 0.032 }, lines: { folds: 0.3 } },
-    ultrasoundLift: { shape: { outward: -0.016, up: 0.018 }, lines: { fine: 0.3 } },
+    jawlineContour: { shape: { up: 0.032 }, lines: { folds: 0.35 }, volume: { light: 0.06, shade: 0.06 } },
+    plla: { shape: { up: 0.02 }, lines: { fine: 0.4, folds: 0.25 } },
+    caha: { shape: { up: 0.024 }, lines: { fine: 0.35 }, volume: { light: 0.04, shade: 0.03 } },
+    threadLift: { shape: { up: 0.042 }, lines: { folds: 0.3 } },
+    ultrasoundLift: { shape: { up: 0.028 }, lines: { fine: 0.3 } },
   },
   masseter: { masseterToxin: { shape: { outward: -0.035 } } },
   submental: {

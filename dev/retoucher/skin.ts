@@ -13,14 +13,15 @@ import type { Anatomy } from './anatomy';
 import { blurred } from './blurred';
 import type { Fields } from './fields';
 
-// Blurs, in pupil distances. Lines are the band between the first and one of the others.
-const PORES = 0.004;
-const FINE_LINES = 0.03;
-const FOLDS = 0.085;
+// Each is the band between two blurs, in pupil distances. Pores are finer than both, so they stay.
+const FINE_LINES = { from: 0.005, to: 0.03 };
+const FOLDS = { from: 0.012, to: 0.085 };
 /** What differs from the skin around it by this share is more likely a hair or a mole than a line. */
-const FEATURE_CONTRAST = 0.36;
+const FEATURE_CONTRAST = 0.3;
 /** Highlights are lowered less than shadows are lifted, or skin turns matte. */
 const HIGHLIGHT_SHARE = 0.5;
+
+const favouringShadows = (lift: number): number => (lift < 0 ? lift * HIGHLIGHT_SHARE : lift);
 
 const product = (a: Grid, b: Grid): Grid => gridOf(a.side, cell => a.values[cell] * b.values[cell]);
 
@@ -52,25 +53,23 @@ async function skinTones(colours: Grid[], skin: Grid, sigma: number): Promise<Gr
   return tones;
 }
 
-/** Softens lines and relights, in place. Pores are finer than what it takes out, so they stay. */
+/** Softens lines and relights, in place. */
 export async function treatSkin(photo: Raster, anatomy: Anatomy, fields: Fields): Promise<void> {
   const channels = CHANNELS;
   const { width: side, data } = photo;
   const pixels = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
-  const poreless = await toRaster(
-    openRaster(photo).blur({
-      sigma: Math.max(0.6, PORES * anatomy.unit * side),
-      precision: 'float',
-    }),
-  );
+  const softened = (sigma: number): Promise<Raster> =>
+    toRaster(openRaster(photo).blur(Math.max(0.6, sigma * anatomy.unit * side)));
+  const poreless = (await softened(FINE_LINES.from)).data;
+  const lineless = (await softened(FOLDS.from)).data;
   const colours = await channelGrids(photo);
   const skin = await bareSkin(anatomy);
   const rowsOf = (grids: Grid[]): ((y: number) => Float32Array[]) => {
     const readers = grids.map(grid => stretchedRows(grid, side));
     return y => readers.map(read => read(y));
   };
-  const nearTones = rowsOf(await skinTones(colours, skin, FINE_LINES * anatomy.unit));
-  const wideTones = rowsOf(await skinTones(colours, skin, FOLDS * anatomy.unit));
+  const nearTones = rowsOf(await skinTones(colours, skin, FINE_LINES.to * anatomy.unit));
+  const wideTones = rowsOf(await skinTones(colours, skin, FOLDS.to * anatomy.unit));
   const amounts = rowsOf([product(fields.fine, skin), product(fields.folds, skin), fields.light]);
 
   await eachRow(0, side, y => {
@@ -81,13 +80,12 @@ export async function treatSkin(photo: Raster, anatomy: Anatomy, fields: Fields)
       if (fine[x] === 0 && folds[x] === 0 && light[x] === 0) continue;
       near ??= nearTones(y);
       wide ??= wideTones(y);
-      const contrast = (1 - poreless.data[at] / (wide[0][x] + 1)) / FEATURE_CONTRAST;
+      const contrast = (1 - poreless[at] / (wide[0][x] + 1)) / FEATURE_CONTRAST;
       const isSkin = 1 / (1 + contrast * contrast * contrast * contrast);
       for (let c = 0; c < channels; c += 1) {
-        const smooth = poreless.data[at + c];
-        const line = fine[x] * (near[c][x] - smooth);
-        const fold = folds[x] * (wide[c][x] - smooth - line);
-        const lift = line + (fold < 0 ? fold * HIGHLIGHT_SHARE : fold);
+        const lift =
+          fine[x] * favouringShadows(near[c][x] - poreless[at + c]) +
+          folds[x] * (1 - fine[x] / 2) * favouringShadows(wide[c][x] - lineless[at + c]);
         pixels[at + c] = (pixels[at + c] + isSkin * lift) * (1 + isSkin * light[x]);
       }
     }

@@ -23,8 +23,8 @@ const WORDS: Record<Language, Record<'before' | 'after' | 'note', string>> = {
 // In pixels.
 const PANEL = { width: 900, height: 900 / FRAME_ASPECT };
 const GAP = 16;
-const HEADER = { height: 104, textTop: 36, font: 40, grey: 255 };
-const FOOTER = { height: 88, textTop: 30, font: 28, grey: 198 };
+const HEADER = { height: 104, textTop: 30, font: 40, grey: 255 };
+const FOOTER = { height: 88, textTop: 27, font: 28, grey: 198 };
 const WIDTH = 2 * PANEL.width + 3 * GAP;
 const HEIGHT = HEADER.height + PANEL.height + FOOTER.height;
 const GROUND_GREY = 19;

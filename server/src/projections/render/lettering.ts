@@ -5,15 +5,18 @@ import { CHANNELS, type Raster } from '../../pictures/raster';
 const FONT = 'Figtree SemiBold';
 const FONT_FILE = require.resolve('@expo-google-fonts/figtree/600SemiBold/Figtree_600SemiBold.ttf');
 
+/** Text comes back cropped to its ink. Unseen tall glyphs at each end fix its baseline. */
+const STRUT = '<span alpha="1">Íj</span>';
+
 /** A shape to paint: one byte a pixel, 255 where it covers fully. */
 export interface Stencil extends Size {
   data: Uint8Array;
 }
 
-/** One line, cropped to its ink. `text` is Pango markup, so it is never a user's. */
+/** One line. `text` is Pango markup, so it is never a user's. */
 export async function lettering(text: string, fontPixels: number): Promise<Stencil> {
   const font = `${FONT} ${Math.max(1, fontPixels).toFixed(1)}`;
-  const { data, info } = await sharp({ text: { text, font, fontfile: FONT_FILE } })
+  const { data, info } = await sharp({ text: { text: STRUT + text + STRUT, font, fontfile: FONT_FILE } })
     .extractChannel(0)
     .raw()
     .toBuffer({ resolveWithObject: true });
