@@ -4,6 +4,8 @@ export const SUGGESTION_MIN_LENGTH = 2;
 interface Named {
   id: string;
   name: string;
+  /** `normalizeName(name)`, for callers that keep it: folding is the slow part of a search. */
+  nameNormalized?: string;
 }
 
 const APOSTROPHES = /['`´‘’ʼ′]/g;
@@ -41,26 +43,55 @@ export const searchWords = (text: string): string[] =>
 // By code point, which is how PostgreSQL's "C" collation orders UTF-8; `<` compares UTF-16 units.
 function compareText(a: string, b: string): number {
   let index = 0;
-  while (index < a.length && a[index] === b[index]) index += 1;
+  while (index < a.length && a.charCodeAt(index) === b.charCodeAt(index)) index += 1;
   return (a.codePointAt(index) ?? -1) - (b.codePointAt(index) ?? -1);
 }
 
-/** The people whose name holds every word of `text`, in the order the server lists them. */
-export function searchByName<Person extends Named>(
+interface Match<Person extends Named> {
+  person: Person;
+  key: string;
+  rank: number;
+}
+
+const compareMatches = (a: Match<Named>, b: Match<Named>): number =>
+  a.rank - b.rank || compareText(a.key, b.key) || compareText(a.person.id, b.person.id);
+
+function bestMatches<Person extends Named>(
   people: readonly Person[],
-  text: string,
+  words: string[],
+  limit: number,
+  rankOf: (key: string) => number,
 ): Person[] {
-  const words = searchWords(text);
-  return people
-    .map(person => ({ person, key: normalizeName(person.name) }))
-    .filter(({ key }) => words.every(word => key.includes(word)))
-    .sort((a, b) => compareText(a.key, b.key) || compareText(a.person.id, b.person.id))
+  let best: Match<Person>[] = [];
+  // The last of the best so far. Most names fall behind it, and are never sorted.
+  let cutoff: Match<Person> | undefined;
+  for (const person of people) {
+    const key = person.nameNormalized ?? normalizeName(person.name);
+    if (!words.every(word => key.includes(word))) continue;
+    const match = { person, key, rank: rankOf(key) };
+    if (cutoff && compareMatches(match, cutoff) > 0) continue;
+    best.push(match);
+    if (best.length < 2 * limit) continue;
+    best = best.sort(compareMatches).slice(0, limit);
+    cutoff = best[limit - 1];
+  }
+  return best
+    .sort(compareMatches)
+    .slice(0, limit)
     .map(({ person }) => person);
 }
 
+/** The first people whose name holds every word of `text`, in the order the server lists them. */
+export function searchByName<Person extends Named>(
+  people: readonly Person[],
+  text: string,
+  limit = Infinity,
+): Person[] {
+  return bestMatches(people, searchWords(text), limit, () => 0);
+}
+
 /** 0 when the name starts with the first word typed, 1 when a later word of it does, else 2. */
-function suggestionRank(name: string, firstWord: string): number {
-  const key = normalizeName(name);
+function suggestionRank(key: string, firstWord: string): number {
   if (key.startsWith(firstWord)) return 0;
   return key.includes(` ${firstWord}`) ? 1 : 2;
 }
@@ -70,10 +101,6 @@ export function suggestByName<Person extends Named>(
   text: string,
 ): Person[] {
   if (normalizeName(text).length < SUGGESTION_MIN_LENGTH) return [];
-  const [firstWord] = searchWords(text);
-  return searchByName(people, text)
-    .map(person => ({ person, rank: suggestionRank(person.name, firstWord) }))
-    .sort((a, b) => a.rank - b.rank)
-    .slice(0, SUGGESTION_COUNT)
-    .map(({ person }) => person);
+  const words = searchWords(text);
+  return bestMatches(people, words, SUGGESTION_COUNT, key => suggestionRank(key, words[0]));
 }
