@@ -1,0 +1,31 @@
+import type { PatientChanges } from '@semblante/domain';
+import { ApiError } from '../../services/api/ApiError';
+import type { PatientView } from '../../types/patient';
+import type { Plan } from '../plan';
+import { enqueue } from '../queue/plans';
+import { selectQueued } from '../queue/selectors';
+import type { RootState } from '../state';
+import type { Scope } from '../Workspace';
+import { selectPatient } from './selectors';
+
+export function requirePatient(state: RootState, id: string): PatientView {
+  const patient = selectPatient(state, id);
+  if (!patient) throw new ApiError('not_found');
+  return patient;
+}
+
+export function requireConsent(state: RootState, id: string): void {
+  if (!requirePatient(state, id).imageConsentAt) throw new ApiError('consent_required');
+}
+
+/** Offers the server once more, with any corrections, a patient whom it refused to create. */
+export const retryCreation =
+  (scope: Scope, id: string, corrections: PatientChanges = {}): Plan =>
+  state => {
+    const refused = state.patients[id];
+    if (!refused?.localOnly || !refused.details) return [];
+    if (selectQueued(state, id, 'createPatient').length > 0) return [];
+    const { name, birthDate, imageConsentAt, details } = refused;
+    const fields = { name, birthDate, imageConsentAt, ...details, ...corrections };
+    return enqueue(scope, id, { kind: 'createPatient', fields });
+  };

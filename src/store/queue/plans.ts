@@ -1,0 +1,32 @@
+import type { FailureCode } from '../../types/failure';
+import { notify } from '../notices/plans';
+import { selectPatient } from '../patients/selectors';
+import type { Plan } from '../plan';
+import { rowsOf } from '../table';
+import type { Scope } from '../Workspace';
+import { dropChanges, putChanges, type Change, type Intent } from './slice';
+
+export const enqueue =
+  ({ services }: Scope, patientId: string, intent: Intent): Plan =>
+  ({ queue }) => {
+    const last = rowsOf(queue).reduce((most, { position }) => Math.max(most, position), 0);
+    return putChanges([{ ...intent, id: services.newId(), patientId, position: last + 1 }]);
+  };
+
+export const isDeletion = ({ kind }: Change): boolean =>
+  kind === 'deletePatient' || kind === 'deleteSession';
+
+/** Takes changes out of the queue unsent, and says so. A save's photos stay, as a draft. */
+export const giveUp = (changes: Change[], code: FailureCode): Plan => [
+  changes.map(change => notify(change, change.kind, code)),
+  dropChanges(changes.map(({ id }) => id)),
+];
+
+export const cancelUploadsWithoutConsent: Plan = state =>
+  giveUp(
+    rowsOf(state.queue).filter(
+      ({ kind, patientId }) =>
+        kind === 'saveSession' && selectPatient(state, patientId)?.imageConsentAt === null,
+    ),
+    'consent_required',
+  );
