@@ -12,9 +12,7 @@ import {
 } from '../catalog';
 import { pointSchema, type Point } from '../face';
 import { because, idSchema } from '../input';
-import type { ZonePolygons } from '../zones';
-
-const MOST_POLYGON_POINTS = 128;
+import { MOST_POLYGON_POINTS, type ZonePolygons } from '../zones';
 
 export interface Choice {
   zoneCode: ZoneCode;

@@ -30,3 +30,7 @@ export function isPlausibleFace(face: FaceContours): boolean {
     Object.values(features).every(points => points.every(point => containsPoint(oval, point)))
   );
 }
+
+/** A detector guesses at what the photo's edge cuts off, and may be trusted only a little way. */
+export const isMostlyInPhoto = ({ oval }: FaceContours): boolean =>
+  oval.every(({ x, y }) => isWithin(x, -0.2, 1.2) && isWithin(y, -0.2, 1.2));

@@ -1,29 +1,41 @@
-import { ZONE_CODES, ZONES, type ZoneCode, type ZoneDef } from '../catalog';
-import { shortened, type FaceContours, type Point, type Size } from '../face';
+import { ZONE_CODES, ZONES, type ZoneCode } from '../catalog';
+import { containsPoint, shortened, type FaceContours, type Point, type Size } from '../face';
 import { faceSpaceOf, leftHalf, mirrored, rightHalf } from './faceSpace';
+import { lipCorners } from './lips';
 import { withMargin, withRoundCorners } from './outline';
-import { isPlausibleFace } from './plausibility';
+import { isMostlyInPhoto, isPlausibleFace } from './plausibility';
 import { halfTemplate } from './template';
 
 /** Each zone's outline, in fractions of the frontal photo. */
 export type ZonePolygons = Record<ZoneCode, Point[]>;
 
-/** Null when there are no contours, or when they cannot be those of a face. */
-export function zonePolygons(contours: FaceContours | null, size: Size): ZonePolygons | null {
-  if (!contours) return null;
-  const { face, toPhoto } = faceSpaceOf(contours, size);
-  if (!isPlausibleFace(face)) return null;
+export const MOST_POLYGON_POINTS = 128;
+
+/** In the order of `ZONE_CODES`. */
+function cornersOfZones(face: FaceContours): Point[][] {
   const left = halfTemplate(leftHalf(face));
   const right = halfTemplate(rightHalf(face));
-
-  const cornersOf = ({ region, side }: ZoneDef): Point[] => {
-    if (region === 'lips') return [...face.upperLipTop, ...[...face.lowerLipBottom].reverse()];
+  return ZONE_CODES.map(code => {
+    const { region, side } = ZONES[code];
+    if (region === 'lips') return lipCorners(face);
     const onLeft = side === 'right' ? [] : left[region];
     const onRight = side === 'left' ? [] : right[region].map(mirrored).reverse();
     return withMargin([...onLeft, ...onRight]);
-  };
-  const outlineOf = (code: ZoneCode): Point[] =>
-    withRoundCorners(cornersOf(ZONES[code])).map(point => shortened(toPhoto(point)));
+  });
+}
 
-  return Object.fromEntries(ZONE_CODES.map(code => [code, outlineOf(code)])) as ZonePolygons;
+/** Null when there are no contours, or when they cannot be those of a face. */
+export function zonePolygons(contours: FaceContours | null, size: Size): ZonePolygons | null {
+  if (!contours || !isMostlyInPhoto(contours)) return null;
+  const { face, toPhoto } = faceSpaceOf(contours, size);
+  if (!isPlausibleFace(face)) return null;
+
+  const zones = cornersOfZones(face);
+  const lidsAndCorners = [...face.leftEye, ...face.rightEye].filter((_, i) => i % 4 === 0);
+  if (zones.some(zone => lidsAndCorners.some(point => containsPoint(zone, point)))) return null;
+
+  const outlines = zones.map(zone => withRoundCorners(zone).map(toPhoto).map(shortened));
+  // Only jagged contours take this many.
+  if (outlines.some(outline => outline.length > MOST_POLYGON_POINTS)) return null;
+  return Object.fromEntries(ZONE_CODES.map((code, i) => [code, outlines[i]])) as ZonePolygons;
 }
