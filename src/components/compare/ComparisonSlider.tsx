@@ -38,7 +38,8 @@ export interface ComparisonSliderProps {
   /** The frontal capture, which frames both pictures. */
   photo: FacePhoto;
   before: PictureSource;
-  after: PictureSource;
+  /** Null while there is no simulation to show. */
+  after: PictureSource | null;
   /** Lies over the photo until both pictures are decoded. */
   waiting?: ReactNode;
   /** Leaves vertical drags to the page. */

@@ -24,9 +24,14 @@ interface Side {
   retry(): void;
 }
 
-function useDecodedSide(source: PictureSource): Side {
+function useDecodedSide(source: PictureSource | null): Side {
   const [decoded, setDecoded] = useState<string | null>(null);
   const [broken, setBroken] = useState<string | null>(null);
+  if (!source) {
+    if (decoded) setDecoded(null);
+    return { layers: [], status: 'loading', retry: () => {} };
+  }
+
   const failed = source.status === 'failed' || (broken !== null && broken === source.uri);
   // A broken image is unmounted, so that a retry mounts and loads it afresh.
   const uris = uniq(compact([decoded, source.uri])).filter(uri => uri !== broken);
@@ -54,7 +59,7 @@ interface DecodedPair {
 }
 
 /** Ready once both pictures are decoded, and from then on: a new one waits behind the old. */
-export function useDecodedPair(before: PictureSource, after: PictureSource): DecodedPair {
+export function useDecodedPair(before: PictureSource, after: PictureSource | null): DecodedPair {
   const sides = [useDecodedSide(before), useDecodedSide(after)];
   const worst = (['failed', 'loading'] as const).find(status =>
     sides.some(side => side.status === status),

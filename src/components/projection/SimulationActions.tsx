@@ -1,0 +1,56 @@
+import { LIMITS } from '@semblante/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../config/theme';
+import { useExport } from '../../hooks/projection/useExport';
+import type { ProjectionView, SessionView } from '../../types/session';
+import { layout } from '../kit';
+import { ActionTile } from './ActionTile';
+
+interface SimulationActionsProps {
+  session: SessionView;
+  projection: ProjectionView;
+  onRegenerate(): void;
+}
+
+export function SimulationActions({
+  session: { status, generationsLeft },
+  projection,
+  onRegenerate,
+}: SimulationActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { share, saveToPhotos, busy } = useExport(projection);
+  return (
+    <View style={[layout.column, styles.row]}>
+      <ActionTile
+        icon="refresh"
+        label={t('projection.regenerate')}
+        detail={t('projection.left', {
+          count: generationsLeft,
+          limit: LIMITS.generationsPerSession,
+        })}
+        busy={status === 'generating'}
+        disabled={generationsLeft === 0}
+        onPress={onRegenerate}
+      />
+      <ActionTile
+        icon="share-variant-outline"
+        label={t('projection.share')}
+        detail={t('projection.forPatient')}
+        busy={busy === 'share'}
+        onPress={share}
+      />
+      <ActionTile
+        icon="tray-arrow-down"
+        label={t('projection.photos.save')}
+        busy={busy === 'photos'}
+        onPress={saveToPhotos}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExport } from '../../hooks/projection/useExport';
+import { usePatient } from '../../hooks/usePatient';
+import type { ProjectionView } from '../../types/session';
+import { Button, Footer, Text } from '../kit';
+
+interface ShareFooterProps {
+  patientId: string;
+  projection: ProjectionView;
+}
+
+export function ShareFooter({ patientId, projection }: ShareFooterProps): ReactElement {
+  const { t } = useTranslation();
+  const { share, busy } = useExport(projection);
+  const consented = Boolean(usePatient(patientId).patient?.imageConsentAt);
+  return (
+    <Footer>
+      <Button
+        icon="share-variant-outline"
+        label={t('projection.share')}
+        busy={busy !== null}
+        disabled={!consented}
+        onPress={share}
+      />
+      <Text variant="caption" color={consented ? 'textFaint' : 'amber'} centered>
+        {t(consented ? 'projection.review.shareNote' : 'errors.consent_required')}
+      </Text>
+    </Footer>
+  );
+}
