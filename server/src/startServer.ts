@@ -34,7 +34,7 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-/** Neither Knex nor the job queue can create its own bookkeeping tables in two processes at once. */
+/** Knex's own lock is a table, which two servers on a new database would both try to create. */
 function oneProcessAtATime(db: Knex, work: () => Promise<void>): Promise<void> {
   return db.transaction(async lock => {
     await lock.raw("select pg_advisory_xact_lock(hashtext('semblante start'))");

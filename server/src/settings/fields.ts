@@ -23,9 +23,9 @@ export const databaseUrl = text.refine(
 
 export const smtpUrl = text.refine(
   works(url => {
-    const { protocol, hostname, search, username, password } = new URL(url);
-    decodeURIComponent(username + password);
-    return /^smtps?:$/.test(protocol) && hostname !== '' && search === '';
+    const { username, password } = new URL(url);
+    decodeURIComponent(`${username}:${password}`);
+    return /^smtps?:\/\/[^/?#]+\/?$/i.test(url);
   }),
   'must be an smtp:// or smtps:// address with no query, and its login percent-encoded',
 );

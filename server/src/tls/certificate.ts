@@ -31,10 +31,14 @@ async function readPem<Parsed>(
   }
 }
 
-function leafOf(chain: string): X509Certificate {
-  // Only this reads past the first certificate, and so notices a chain that is cut short.
-  createSecureContext({ cert: chain });
-  return new X509Certificate(chain);
+/** Only this reads past the first certificate, and so notices a chain that is cut short. */
+function chainFault(cert: string): string | null {
+  try {
+    createSecureContext({ cert });
+    return null;
+  } catch (error) {
+    return `cannot be served (${(error as Error).message})`;
+  }
 }
 
 function faultOf(leaf: X509Certificate, key: KeyObject, keyFile: string): string | null {
@@ -48,9 +52,13 @@ function faultOf(leaf: X509Certificate, key: KeyObject, keyFile: string): string
 
 /** Reads a certificate that a phone could accept today, or says what is wrong with it. */
 export async function loadCertificate(files: CertificateFiles): Promise<Certificate> {
-  const [cert, leaf] = await readPem('certificate', files.certFile, leafOf);
+  const [cert, leaf] = await readPem(
+    'certificate',
+    files.certFile,
+    pem => new X509Certificate(pem),
+  );
   const [key, privateKey] = await readPem('key', files.keyFile, createPrivateKey);
-  const fault = faultOf(leaf, privateKey, files.keyFile);
+  const fault = faultOf(leaf, privateKey, files.keyFile) ?? chainFault(cert);
   if (fault) throw new Error(`The TLS certificate ${files.certFile} ${fault}.`);
   return { cert, key };
 }

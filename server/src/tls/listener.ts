@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { loadCertificate } from './certificate';
 import { gracefulClose } from './gracefulClose';
+import { refuseMalformedRequests } from './malformedRequests';
 import { TLS_POLICY } from './policy';
 import { followRenewals, type RenewedFiles } from './renewal';
 
@@ -35,7 +36,10 @@ export async function createListener(options: ListenerOptions, graceMs: number):
     ...certificate,
     handshakeTimeout: HANDSHAKE_MS,
     keepAliveTimeout: KEEP_ALIVE_MS,
+    // Nothing reads Host, and Node's refusal for the lack of it would go out without HSTS.
+    requireHostHeader: false,
   });
+  refuseMalformedRequests(server);
 
   return {
     server,
