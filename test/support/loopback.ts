@@ -49,7 +49,7 @@ export async function startEndpoint(tls: SecureContextOptions | null, reply = js
     request.on('end', () => reply(response, record));
   });
   const { port, sockets } = await listenForTest(server);
-  return { origin: `${tls ? 'https' : 'http'}://127.0.0.1:${port}`, heard, sockets, server };
+  return { origin: `${tls ? 'https' : 'http'}://127.0.0.1:${port}`, port, heard, sockets, server };
 }
 
 /** Relays to a loopback port and keeps every byte, as someone on the same Wi-Fi would. */

@@ -19,7 +19,7 @@ describe.each(PLATFORMS)('on %s, the app', platform => {
 
   it('says nothing readable to a cleartext server at its https address', async () => {
     const cleartext = await startEndpoint(null);
-    const wire = await startWiretap(Number(new URL(cleartext.origin).port));
+    const wire = await startWiretap(cleartext.port);
     const { everyKind } = phoneClient(platform, `https://127.0.0.1:${wire.port}`);
 
     await expectAllToFail(everyKind(), NO_CONNECTION);
