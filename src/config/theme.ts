@@ -55,7 +55,9 @@ export const size = {
   iconSmall: 16,
   icon: 22,
   iconLarge: 36,
+  avatar: 48,
   emblem: 72,
+  logo: 112,
   dialog: 400,
   /** Forms and lists stop growing here on a tablet. */
   column: 560,

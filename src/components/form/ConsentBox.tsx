@@ -13,28 +13,25 @@ interface ConsentBoxProps {
 /** The whole row is the control, because the box alone is small and takes no label. */
 export function ConsentBox({ label, checked, onChange }: ConsentBoxProps): ReactElement {
   return (
-    <View style={styles.frame}>
-      <View aria-hidden style={styles.corner}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={[layout.row, styles.row]}
+    >
+      <View aria-hidden style={styles.inert}>
         <Checkbox value={checked} color={checked ? colors.tick : undefined} style={styles.box} />
       </View>
-      <Touchable
-        role="checkbox"
-        aria-label={label}
-        aria-checked={checked}
-        onPress={() => onChange(!checked)}
-        style={[layout.row, styles.row]}
-      >
-        <Text variant="note" style={layout.fill}>
-          {label}
-        </Text>
-      </Touchable>
-    </View>
+      <Text variant="note" style={layout.fill}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'center' },
-  corner: { position: 'absolute', pointerEvents: 'none' },
+  row: { paddingVertical: space.sm },
+  inert: { pointerEvents: 'none' },
   box: { width: size.icon, height: size.icon },
-  row: { paddingLeft: size.icon + space.md, paddingVertical: space.sm },
 });

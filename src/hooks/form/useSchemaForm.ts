@@ -36,7 +36,7 @@ const fieldsAtFault = (error: unknown): FieldErrors =>
 /** A form checked by the schema that the server uses too. A failed `save` keeps what was typed. */
 export function useSchemaForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
-  defaultValues: DefaultValues<Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
   save: (values: Values) => Promise<unknown>,
 ): SchemaForm<Values> {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { colors } from '../../config/theme';
+import { usePatientList } from '../../hooks/usePatientList';
+import { layout, Spinner } from '../kit';
+import { SyncNotices } from '../sync/SyncNotices';
+import { TabBarSpacer } from '../tabs/TabScreen';
+import { PatientListEmptyState } from './PatientListEmptyState';
+import { PatientListRow } from './PatientListRow';
+
+interface PatientListProps {
+  query: string;
+  onOpen(patientId: string): void;
+  onAdd(): void;
+}
+
+// In viewport heights. FlatList's default of 2 would load the next page without any scrolling.
+const END_REACHED_THRESHOLD = 0.3;
+
+export function PatientList({ query, onOpen, onAdd }: PatientListProps): ReactElement {
+  const { patients, status, loadingMore, loadMore, refresh } = usePatientList(query);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const handleRefresh = async (): Promise<void> => {
+    setIsRefreshing(true);
+    await refresh();
+    setIsRefreshing(false);
+  };
+
+  return (
+    <FlatList
+      testID="patient-list"
+      data={patients}
+      renderItem={({ item }) => <PatientListRow patient={item} onOpen={onOpen} />}
+      onEndReached={() => loadMore()}
+      onEndReachedThreshold={END_REACHED_THRESHOLD}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+          tintColor={colors.accent}
+        />
+      }
+      contentContainerStyle={[layout.column, styles.content]}
+      ListHeaderComponent={<SyncNotices />}
+      ListEmptyComponent={
+        <PatientListEmptyState
+          status={status}
+          isSearching={query !== ''}
+          onAdd={onAdd}
+          onRetry={refresh}
+        />
+      }
+      ListFooterComponent={
+        <>
+          {loadingMore && <Spinner />}
+          <TabBarSpacer />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,8 @@
+import type { Language } from '@semblante/domain';
+
+/** Each in its own language, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+  pt: 'Português',
+};
