@@ -1,5 +1,5 @@
 const ignoreAllBut = packages => [`/node_modules/(?!(${packages.join('|')})/)`];
-const esModules = ['lodash-es', 'uuid', 'jose', 'p-limit', 'yocto-queue'];
+const esModules = ['lodash-es', 'uuid', 'jose', 'p-limit', 'yocto-queue', 'plist'];
 
 module.exports = {
   testTimeout: 60_000,

@@ -1,0 +1,39 @@
+import type { RequestHandler } from 'express';
+import type { Server } from 'node:https';
+import path from 'node:path';
+import { PREVIEW_BASE_PATH } from './controls';
+import { CHECKOUT, viteConfig } from './viteConfig';
+
+// By default, Vite serves every file in the checkout.
+const ALLOWED_PATHS = [
+  'App.tsx',
+  'app.json',
+  'src',
+  'domain/src',
+  'dev/browser',
+  'dev/preview/controls.ts',
+  'dev/sampleAccount/login.ts',
+  'dev/samplePatient',
+  'node_modules',
+];
+
+/** Compiles the app on demand. Hot module replacement uses the TLS port of `server`. */
+export async function createViteMiddleware(server: Server): Promise<RequestHandler> {
+  const { createServer } = await import('vite');
+  const vite = await createServer({
+    ...viteConfig('development'),
+    base: PREVIEW_BASE_PATH,
+    appType: 'mpa',
+    server: {
+      middlewareMode: true,
+      ws: { server },
+      cors: false,
+      // The certificate's subject alternative names already restrict the host names.
+      allowedHosts: true,
+      fs: { allow: ALLOWED_PATHS.map(allowedPath => path.join(CHECKOUT, allowedPath)) },
+      warmup: { clientFiles: ['./main.tsx'] },
+    },
+  });
+  server.once('close', () => void vite.close());
+  return vite.middlewares;
+}

@@ -1,0 +1,1 @@
+export const SAMPLE_LOGIN = { email: 'sample@example.com', password: 'semblante-sample' };
