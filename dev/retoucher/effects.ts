@@ -14,12 +14,12 @@ export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = 
   forehead: { lineToxin: { lines: { fine: 0.66, folds: 0.15 }, volume: { light: 0.02 } } },
   glabella: { lineToxin: { lines: { fine: 0.72, folds: 0.3 }, volume: { light: 0.03 } } },
   temple: {
-    volumeFiller: { shape: { outward: 0.025 }, volume: { light: 0.08 } },
+    volumeFiller: { shape: { outward: 0.02 }, volume: { light: 0.08 } },
     plla: { shape: { outward: 0.015 }, lines: { fine: 0.4 }, volume: { light: 0.055 } },
   },
   brow: {
     browToxin: { shape: { up: 0.03 } },
-    threadLift: { shape: { outward: 0.012, up: 0.04 } },
+    threadLift: { shape: { outward: 0.012, up: 0.036 } },
     ultrasoundLift: { shape: { up: 0.02 }, lines: { fine: 0.3 } },
   },
   crowsFeet: { lineToxin: { lines: { fine: 0.68, folds: 0.2 }, volume: { light: 0.03 } } },
@@ -63,10 +63,10 @@ export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = 
     threadLift: { shape: { up: 0.042 }, lines: { folds: 0.3 } },
     ultrasoundLift: { shape: { up: 0.028 }, lines: { fine: 0.3 } },
   },
-  masseter: { masseterToxin: { shape: { outward: -0.035 } } },
+  masseter: { masseterToxin: { shape: { outward: -0.024 } } },
   submental: {
-    submentalReduction: { shape: { up: 0.035 }, lines: { folds: 0.4 }, volume: { light: -0.07 } },
-    ultrasoundLift: { shape: { up: 0.022 }, lines: { fine: 0.4, folds: 0.3 }, volume: { light: -0.04 } },
+    submentalReduction: { shape: { up: 0.035 }, volume: { light: -0.07 } },
+    ultrasoundLift: { shape: { up: 0.022 }, lines: { fine: 0.3 }, volume: { light: -0.04 } },
   },
 };
 

@@ -1,5 +1,4 @@
 import {
-  between,
   boundsOf,
   distance,
   ZONES,
@@ -24,18 +23,31 @@ const HIGHLIGHT_BLUR = 0.07;
 const SHADE_DROP = 0.2;
 const LIP_THICKNESS = 0.12;
 const BRIDGE_REACH = 0.1;
-const DOME_OVERHANG = 0.25;
+/** Smaller for paired zones, so that their displacement reaches 0 before `ZONE_MARGIN` clips it. */
+const FALLOFF_PADDING = { center: 0.25, paired: 0.08 };
 
-/** 1 at the zone's middle, easing to 0 past its ends: a narrower push would notch an outline. */
-function domeOver(outline: Point[], overhang: number): Grid {
-  const box = boundsOf(outline);
-  const middle = between(box, { x: box.x + box.width, y: box.y + box.height });
-  const radius = Math.max(...outline.map(point => distance(point, middle))) + overhang;
+/** The point of maximum displacement: a brow's outer end, or the center of any other zone. */
+function getFalloffCenter(zoneCode: ZoneCode, { contours, zones }: Anatomy): Point {
+  if (zoneCode === 'browLeft') return contours.leftBrowTop[0];
+  if (zoneCode === 'browRight') return contours.rightBrowTop[0];
+  const { x, y, width, height } = boundsOf(zones[zoneCode]);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/**
+ * Radial displacement weights from 1 to 0. The radius covers the whole zone, because a smaller one
+ * leaves a discontinuity in the face's contour.
+ */
+function createFalloffGrid(zoneCode: ZoneCode, anatomy: Anatomy): Grid {
+  const center = getFalloffCenter(zoneCode, anatomy);
+  const padding = ZONES[zoneCode].paired ? FALLOFF_PADDING.paired : FALLOFF_PADDING.center;
+  const vertexDistances = anatomy.zones[zoneCode].map(vertex => distance(vertex, center));
+  const radius = Math.max(...vertexDistances) + padding * anatomy.unit;
   const side = GRID_SIDE;
   return gridOf(side, (_, x, y) => {
-    const spread = ((x + 0.5) / side - middle.x) ** 2 + ((y + 0.5) / side - middle.y) ** 2;
-    const height = 1 - spread / (radius * radius);
-    return height > 0 ? height * height : 0;
+    const squaredDistance = ((x + 0.5) / side - center.x) ** 2 + ((y + 0.5) / side - center.y) ** 2;
+    const weight = 1 - squaredDistance / (radius * radius);
+    return weight > 0 ? weight * weight : 0;
   });
 }
 
@@ -69,7 +81,7 @@ async function addZone(
   const reach = faded(toZone, 0.02 * unit, ZONE_MARGIN * unit).values;
   const lines = faded(toZone, 0, LINE_REACH * unit).values;
   const highlight = (await highlightOf(code, toZone, anatomy)).values;
-  const dome = domeOver(zones[code], DOME_OVERHANG * unit).values;
+  const falloff = createFalloffGrid(code, anatomy).values;
   const swelling = swell ? (await lipSwell(anatomy)).values : null;
   const leftward = ZONES[code].side === 'right' ? -outward : outward;
   const moveX = leftward * across.x + up * across.y;
@@ -79,7 +91,7 @@ async function addZone(
   await eachRow(0, side, y => {
     for (let cell = y * side; cell < (y + 1) * side; cell += 1) {
       if (reach[cell] === 0) continue;
-      const push = reach[cell] * dome[cell];
+      const push = reach[cell] * falloff[cell];
       const under = cell < drop ? 0 : highlight[cell - drop] * (1 - highlight[cell]);
       fields.moveX.values[cell] += push * moveX;
       fields.moveY.values[cell] += push * (moveY + (swelling ? swell * swelling[cell] : 0));
