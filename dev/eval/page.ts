@@ -1,4 +1,4 @@
-import type { Still } from '../../src/services/camera/Camera';
+import type { Still } from '@semblante/domain';
 import { createDetector } from '../browser/detector';
 
 declare global {

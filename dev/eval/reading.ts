@@ -5,9 +5,9 @@ import {
   type Box,
   type FaceContours,
   type Size,
+  type Still,
   type ZonePolygons,
 } from '@semblante/domain';
-import type { Still } from '../../src/services/camera/Camera';
 
 /** One line of `eval:faces --json`. Coordinates are fractions of the picture. */
 export interface Reading extends Size {
