@@ -1,7 +1,7 @@
 export const zones = {
   title: 'Zones',
   hint: 'Tap a zone to choose its procedures',
-  map: 'Frontal photo with its zones. Use the zone list to choose one.',
+  pairedNote: 'Paired zones are chosen on both sides.',
   list: 'Zone list',
   listHint: 'Choose zones from the list',
   bothSides: 'Both sides',
@@ -17,7 +17,7 @@ export const zones = {
     frontal: 'Retake the frontal photo',
   },
   rotate: {
-    toggle: '3D',
+    toggle: '3D view',
     label: 'Rotate view',
     hint: 'Drag to rotate',
     previous: 'Previous angle',

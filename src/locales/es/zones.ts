@@ -3,7 +3,7 @@ import type { zones as english } from '../en/zones';
 export const zones: typeof english = {
   title: 'Zonas',
   hint: 'Toca una zona para elegir sus procedimientos',
-  map: 'Foto frontal con sus zonas. Usa la lista de zonas para elegir una.',
+  pairedNote: 'Las zonas bilaterales se marcan en ambos lados.',
   list: 'Lista de zonas',
   listHint: 'Elige las zonas en la lista',
   bothSides: 'Ambos lados',
@@ -19,7 +19,7 @@ export const zones: typeof english = {
     frontal: 'Repetir la foto frontal',
   },
   rotate: {
-    toggle: '3D',
+    toggle: 'Vista 3D',
     label: 'Vista giratoria',
     hint: 'Arrastra para girar',
     previous: 'Ángulo anterior',

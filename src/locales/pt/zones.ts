@@ -3,7 +3,7 @@ import type { zones as english } from '../en/zones';
 export const zones: typeof english = {
   title: 'Zonas',
   hint: 'Toque em uma zona para escolher os procedimentos',
-  map: 'Foto frontal com as zonas. Use a lista de zonas para escolher uma.',
+  pairedNote: 'Zonas bilaterais são marcadas nos dois lados.',
   list: 'Lista de zonas',
   listHint: 'Escolha as zonas na lista',
   bothSides: 'Ambos os lados',
@@ -19,7 +19,7 @@ export const zones: typeof english = {
     frontal: 'Refazer a foto frontal',
   },
   rotate: {
-    toggle: '3D',
+    toggle: 'Vista 3D',
     label: 'Vista giratória',
     hint: 'Arraste para girar',
     previous: 'Ângulo anterior',

@@ -1,0 +1,61 @@
+import type { Angle, Choice } from '@semblante/domain';
+import type { ScreenProps } from '../../types/navigation';
+import type { SessionView } from '../../types/session';
+import { useSaveSession } from '../projection/useSaveSession';
+import { useAttempt } from '../useAttempt';
+import { usePatient } from '../usePatient';
+import { useServices } from '../useServices';
+import { useSession } from '../useSession';
+import { useSessionActions } from '../useSessionActions';
+
+export interface ZonePlan {
+  session: SessionView;
+  patientName: string | undefined;
+  isConsentWithdrawn: boolean;
+  canSave: boolean;
+  canGenerate: boolean;
+  /** True when a projection for the current selections exists or is being generated. */
+  hasProjection: boolean;
+  isSaving: boolean;
+  toggleSelection(choice: Choice): void;
+  retakePhoto(angle: Angle): void;
+  openProjection(): void;
+  saveSession(): void;
+}
+
+/** Returns null when the session does not exist, for example after deletion on another device. */
+export function useZonePlan(
+  sessionId: string,
+  navigation: ScreenProps<'Zones'>['navigation'],
+): ZonePlan | null {
+  const session = useSession(sessionId);
+  const { patient } = usePatient(session?.patientId);
+  const { toggleChoice, generate } = useSessionActions();
+  const { save, saving } = useSaveSession(sessionId);
+  const { haptics } = useServices();
+  const attempt = useAttempt();
+  if (!session) return null;
+
+  const isDraft = session.place === 'draft';
+  const hasProjection = session.projection !== null || session.status === 'generating';
+
+  return {
+    session,
+    patientName: patient?.name,
+    isConsentWithdrawn: patient?.imageConsentAt === null,
+    canSave: isDraft,
+    canGenerate: isDraft && !saving && session.selections.length > 0,
+    hasProjection,
+    isSaving: saving,
+    saveSession: save,
+    toggleSelection(choice) {
+      haptics.play('light');
+      void attempt(() => toggleChoice(sessionId, choice));
+    },
+    retakePhoto: angle => navigation.navigate('Capture', { sessionId, angle }),
+    openProjection() {
+      if (!hasProjection) void generate(sessionId);
+      navigation.navigate('Projection', { sessionId });
+    },
+  };
+}
