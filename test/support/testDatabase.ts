@@ -1,63 +1,58 @@
 import { readdir } from 'node:fs/promises';
-import { setTimeout as delay } from 'node:timers/promises';
 import type { Stack } from '../../dev/stack';
+import { waitUntil } from './waitUntil';
 
-const PATIENCE_MS = 45_000;
+type Storage = Pick<Stack, 'db' | 'mediaFolder'>;
 
-/** Repeats a check until it passes, for what a background job brings about. */
-export async function eventually<Result>(check: () => Promise<Result> | Result) {
-  const deadline = Date.now() + PATIENCE_MS;
-  for (;;) {
-    try {
-      return await check();
-    } catch (failure) {
-      if (Date.now() > deadline) throw failure;
-      await delay(20);
-    }
-  }
+interface DumpedRow {
+  table: string;
+  json: string;
 }
 
-/** Every row of every table, the job queue's included, as `table: json`. */
-export async function everyRow({ db }: Stack): Promise<string[]> {
+/** Returns every row of every table, including the job queue's. */
+export async function dumpDatabaseRows({ db }: Storage): Promise<DumpedRow[]> {
   const tables = await db('pg_tables').whereIn('schemaname', ['public', 'graphile_worker']);
   const selects = tables.map(({ schemaname, tablename }) =>
-    db.raw(`select ? || to_jsonb(t)::text as line from ?? t`, [
-      `${tablename}: `,
+    db.raw('select ?::text as "table", to_jsonb(source)::text as json from ?? source', [
+      tablename,
       `${schemaname}.${tablename}`,
     ]),
   );
-  const rows = await db.unionAll(selects);
-  return rows.map(({ line }) => line).sort();
+  return db.unionAll(selects);
 }
 
-export async function storedFiles({ mediaFolder }: Stack) {
+/** Returns the sorted names of all files in the media directory. */
+export async function listMediaFiles({ mediaFolder }: Storage) {
   const entries = await readdir(mediaFolder, { recursive: true, withFileTypes: true });
-  return entries.flatMap(entry => (entry.isFile() ? entry.name : [])).sort();
+  const files = entries.filter(entry => entry.isFile());
+  return files.map(file => file.name).sort();
 }
 
-/** Waits until the folder holds exactly the files that captures and projections name. */
-export const expectNoOrphans = (stack: Stack) =>
-  eventually(async () => {
-    const { rows } = await stack.db.raw(`
+/** Waits until the media directory holds exactly the files that database rows reference. */
+export function expectNoOrphanedFiles(storage: Storage) {
+  return waitUntil(async () => {
+    const { rows } = await storage.db.raw<{ rows: { key: string }[] }>(`
       select unnest(array[photo_key, thumbnail_key]) as key from captures union all
       select unnest(array[image_key, comparison_key]) from projections where status = 'ok'`);
-    expect(await stack.db('loose_files')).toEqual([]);
-    expect(await storedFiles(stack)).toEqual(rows.map(({ key }) => key).sort());
+    expect(await storage.db('loose_files')).toEqual([]);
+    expect(await listMediaFiles(storage)).toEqual(rows.map(({ key }) => key).sort());
   });
+}
 
-/** Stops every write to a table, so that a test can act while a request or job is half done. */
-export async function blockWrites({ db }: Stack, table: string) {
-  const trx = await db.transaction();
-  await trx.raw('lock table ?? in share mode', [table]);
-  return {
-    /** Resolves once so many transactions wait, for this lock or behind one that does. */
-    reachedBy: (count: number) =>
-      eventually(async () => {
-        const waiting = await db('pg_stat_activity')
-          .whereRaw('datname = current_database()')
-          .where({ wait_event_type: 'Lock' });
-        expect(waiting.length).toBeGreaterThanOrEqual(count);
-      }),
-    release: () => trx.commit(),
-  };
+/** Blocks all writes to `table`, which suspends a request or job at a known statement. */
+export async function lockTable({ db }: Storage, table: string) {
+  const transaction = await db.transaction();
+  await transaction.raw('lock table ?? in share mode', [table]);
+
+  /** Counts queries blocked by this lock, directly or through another blocked transaction. */
+  function waitForBlockedQueries(expectedCount: number) {
+    return waitUntil(async () => {
+      const blockedQueries = await db('pg_stat_activity')
+        .whereRaw('datname = current_database()')
+        .where({ wait_event_type: 'Lock' });
+      expect(blockedQueries.length).toBeGreaterThanOrEqual(expectedCount);
+    });
+  }
+
+  return { waitForBlockedQueries, release: () => transaction.commit() };
 }
