@@ -1,0 +1,83 @@
+import { FRAME_ASPECT, GUIDE_FRAMING, type Size } from '@semblante/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { captureTheme } from '../../config/captureTheme';
+import { space } from '../../config/theme';
+import type { CaptureController } from '../../hooks/capture/useCapture';
+import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { usePreference } from '../../hooks/usePreference';
+import { useServices } from '../../hooks/useServices';
+import { layout, RoundButton } from '../kit';
+import { FramedPhoto } from '../photo/FramedPhoto';
+import { GuideOutline } from './GuideOutline';
+import { HEAD_REGION } from './headPaths';
+import { ShutterFlash } from './ShutterFlash';
+import { Vignette } from './Vignette';
+
+interface CameraPreviewProps {
+  controller: CaptureController;
+  hidden: boolean;
+}
+
+/** Fits `HEAD_REGION` inside `container`. The rest of the frame overflows it. */
+function getFrameStyle(container: Size): ViewStyle {
+  const height = Math.min(
+    container.height / HEAD_REGION.height,
+    container.width / HEAD_REGION.width / FRAME_ASPECT,
+  );
+  const width = height * FRAME_ASPECT;
+  return {
+    width,
+    height,
+    left: (container.width - width) / 2,
+    top: container.height / 2 - height * HEAD_REGION.centerY,
+  };
+}
+
+export function CameraPreview({ controller, hidden }: CameraPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const { Viewfinder } = useServices().camera;
+  const [containerSize, onLayout] = useMeasuredSize();
+  const [isGhostEnabled, setGhostEnabled] = usePreference('ghost');
+  const { viewfinderProps, lastVisitCapture, guideStore, aim, shutter } = controller;
+
+  return (
+    <View aria-hidden={hidden} style={hidden ? styles.hidden : layout.fill} onLayout={onLayout}>
+      <View aria-hidden style={[styles.frame, containerSize && getFrameStyle(containerSize)]}>
+        <Viewfinder {...viewfinderProps} />
+        {lastVisitCapture && isGhostEnabled && (
+          <FramedPhoto capture={lastVisitCapture} variant="photo" style={styles.ghost} />
+        )}
+        <Vignette />
+        <GuideOutline guideStore={guideStore} angle={aim.angle} />
+        <ShutterFlash isCapturing={shutter.isCapturing} />
+      </View>
+      {lastVisitCapture && (
+        <RoundButton
+          role="switch"
+          aria-checked={isGhostEnabled}
+          icon="layers-outline"
+          label={t('capture.ghost')}
+          highlighted={isGhostEnabled}
+          style={styles.ghostSwitch}
+          onPress={() => setGhostEnabled(!isGhostEnabled)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
+  frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  ghost: {
+    position: 'absolute',
+    left: `${GUIDE_FRAMING.x * 100}%`,
+    top: `${GUIDE_FRAMING.y * 100}%`,
+    width: `${GUIDE_FRAMING.width * 100}%`,
+    height: `${GUIDE_FRAMING.height * 100}%`,
+    opacity: captureTheme.ghostOpacity,
+  },
+  ghostSwitch: { position: 'absolute', top: 0, right: space.lg },
+});
