@@ -37,12 +37,16 @@ export class AppDriver {
     return this.page.getByText(text).filter({ visible: true });
   }
 
-  async signIn({ email, password }: Credentials): Promise<void> {
+  async submitSignInForm({ email, password }: Credentials): Promise<void> {
     await this.page.goto('/');
     await this.getButton(this.t('account.signIn')).click();
     await this.getField(this.t('account.email')).fill(email);
     await this.getField(this.t('account.password')).fill(password);
     await this.getButton(this.t('account.signIn')).click();
+  }
+
+  async signIn(credentials: Credentials): Promise<void> {
+    await this.submitSignInForm(credentials);
     await this.getHeading(this.t('patients.title')).waitFor();
   }
 
