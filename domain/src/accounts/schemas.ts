@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { because, characterCount, personNameSchema, singleLineSchema } from '../input';
+import {
+  because,
+  characterCount,
+  normalizeUnicode,
+  personNameSchema,
+  singleLineSchema,
+} from '../input';
 import { LANGUAGES, LOCALES } from '../language';
 import { LIMITS } from '../limits';
 import { CONSENT_VERSION, PROFESSIONS } from './practitioner';
@@ -22,7 +28,7 @@ const emailSchema = singleLineSchema
 // Keyboards encode an accent as one code point or two; both must give the same hash.
 const passwordSchema = z
   .string(because('required'))
-  .normalize('NFC')
+  .overwrite(normalizeUnicode)
   .min(1, because('required'))
   .refine(text => utf8Length(text) <= LIMITS.passwordBytes, because('password_too_long'));
 

@@ -23,11 +23,18 @@ const UNSTORABLE = /[\0\ud800-\udfff]/gu;
 // Zero-width and direction marks, which come along with text copied from chats and contacts.
 const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
-const storable = (text: string): string => text.replace(UNSTORABLE, '').normalize('NFC');
+// Above the 30 consecutive marks that Unicode's Stream-Safe Text Format allows.
+const OVERLONG_MARK_SEQUENCE = /\p{M}{31}/u;
+
+/** Skips text with an overlong mark sequence, on which `normalize` takes quadratic time. */
+export const normalizeUnicode = (text: string): string =>
+  OVERLONG_MARK_SEQUENCE.test(text) ? text : text.normalize('NFC');
+
+const sanitizeText = (text: string): string => normalizeUnicode(text.replace(UNSTORABLE, ''));
 
 export const singleLineSchema = z
   .string(because('required'))
-  .overwrite(text => storable(text.replace(INVISIBLE, '')).replace(/\s+/g, ' ').trim());
+  .overwrite(text => sanitizeText(text.replace(INVISIBLE, '')).replace(/\s+/g, ' ').trim());
 
 export const personNameSchema = singleLineSchema
   .min(1, because('required'))
@@ -37,7 +44,7 @@ export const personNameSchema = singleLineSchema
 /** Text kept as it was typed. Left blank, it is null. */
 export const freeTextSchema = z
   .string()
-  .overwrite(text => storable(text).trim())
+  .overwrite(text => sanitizeText(text).trim())
   .refine(text => characterCount(text) <= LIMITS.notesLength, because('text_too_long'))
   .transform(text => text || null)
   .nullable();
