@@ -1,4 +1,3 @@
-import { LIMITS } from '@semblante/domain';
 import express, { type Express } from 'express';
 import { authenticate } from './accounts/authenticate';
 import { accountRoutes } from './accounts/routes';
@@ -6,6 +5,7 @@ import { changeRoutes } from './changes/routes';
 import type { Dependencies } from './dependencies';
 import { HttpError } from './http/HttpError';
 import { replyWithError } from './http/replyWithError';
+import { parseJsonBody } from './http/requestBody';
 import { securityHeaders } from './http/securityHeaders';
 import { logRequests } from './logging/logRequests';
 import { patientRoutes } from './patients/routes';
@@ -18,9 +18,9 @@ export function createApp(deps: Dependencies): Express {
   app.disable('etag');
 
   app.use(securityHeaders, logRequests(deps.logger));
-  app.get('/health', (_req, res) => res.sendStatus(204));
+  app.get('/health', (_request, response) => response.sendStatus(204));
   app.use(['/account', '/changes', '/patients', '/sessions'], authenticate(deps));
-  app.use(express.json({ limit: LIMITS.jsonBytes }));
+  app.use(parseJsonBody);
   app.use(
     accountRoutes(deps),
     changeRoutes(deps),
@@ -28,7 +28,7 @@ export function createApp(deps: Dependencies): Express {
     sessionRoutes(deps),
     projectionRoutes(deps),
   );
-  app.use((_req, _res, next) => next(new HttpError('not_found')));
+  app.use((_request, _response, next) => next(new HttpError('not_found')));
   app.use(replyWithError);
   return app;
 }

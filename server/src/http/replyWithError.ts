@@ -3,6 +3,7 @@ import type { ErrorRequestHandler } from 'express';
 import { ZodError } from 'zod';
 import { isDatabaseOutage } from '../database/isDatabaseOutage';
 import { HttpError } from './HttpError';
+import { createJsonTooLargeError } from './requestBody';
 
 const FIELD_LIMITS: Partial<Record<FieldError, number>> = {
   name_too_short: LIMITS.nameMinLength,
@@ -14,20 +15,20 @@ const FIELD_LIMITS: Partial<Record<FieldError, number>> = {
   password_too_long: LIMITS.passwordBytes,
 };
 
-function invalidFields(error: ZodError): HttpError {
-  const fields = fieldErrorsOf(error);
-  const limits = Object.values(fields).flatMap(fault => FIELD_LIMITS[fault] ?? []);
+const MAX_REPORTED_ISSUES = 20;
+
+function createValidationError({ issues }: ZodError): HttpError {
+  const fields = fieldErrorsOf(new ZodError(issues.slice(0, MAX_REPORTED_ISSUES)));
+  const limits = Object.values(fields).flatMap(fieldError => FIELD_LIMITS[fieldError] ?? []);
   return new HttpError('invalid_request', { fields, limit: limits[0] });
 }
 
 function toHttpError(cause: unknown): HttpError {
   if (cause instanceof HttpError) return cause;
-  if (cause instanceof ZodError) return invalidFields(cause);
-  // Express's router throws URIError for a bad escape; its JSON parser exposes the client's faults.
+  if (cause instanceof ZodError) return createValidationError(cause);
+  // body-parser sets `expose` on client errors; the router throws URIError for a malformed path.
   const { type, expose } = Object(cause) as { type?: string; expose?: boolean };
-  if (type === 'entity.too.large') {
-    return new HttpError('json_too_large', { limit: LIMITS.jsonBytes });
-  }
+  if (type === 'entity.too.large') return createJsonTooLargeError();
   if (expose || cause instanceof URIError) return new HttpError('invalid_request');
   return new HttpError(isDatabaseOutage(cause) ? 'unavailable' : 'server_error', { cause });
 }
