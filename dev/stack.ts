@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import type { Knex } from 'knex';
 import { createLogger } from '../server/src/logging/logger';
 import { createSmtpMailer } from '../server/src/mail/smtpMailer';
-import { createFolderMedia } from '../server/src/media/folderMedia';
+import { createDirectoryMediaStore } from '../server/src/media/directoryMediaStore';
 import { startServer, type ServerOptions } from '../server/src/startServer';
 import { createScratchDatabase } from './database';
 import { startInbox, type Inbox } from './mail';
@@ -78,7 +78,7 @@ export async function startStack({ stateFolder, ...options }: StackOptions = {})
       tokenSecret,
       trustedProxies: [],
       logger: createLogger('silent'),
-      media: createFolderMedia(mediaFolder),
+      media: createDirectoryMediaStore(mediaFolder),
       mailer: createSmtpMailer({ url: inbox.url, from: SENDER, privateCa: ca }),
       model: retoucher,
       ...options,

@@ -1,6 +1,6 @@
 import { createLogger } from './logging/logger';
 import { createSmtpMailer } from './mail/smtpMailer';
-import { createFolderMedia } from './media/folderMedia';
+import { createDirectoryMediaStore } from './media/directoryMediaStore';
 import { createImageEditsModel } from './projections/imageEditsModel';
 import { readSettings } from './settings/readSettings';
 import { startServer } from './startServer';
@@ -17,7 +17,7 @@ async function main(): Promise<void> {
     privateCa,
     tokenSecret: settings.TOKEN_SECRET,
     logger,
-    media: createFolderMedia(settings.MEDIA_FOLDER),
+    media: createDirectoryMediaStore(settings.MEDIA_FOLDER),
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM, privateCa }),
     model: createImageEditsModel({
       url: settings.MODEL_URL,
