@@ -1,108 +1,114 @@
 import type { DetectedFace } from '../face';
 import type { Aim } from './aim';
 import { isInWindow, isProfile } from './angles';
-import { escapeFor, followTurn, type Escape, type FarTurn } from './escape';
+import { getFallback, updatePeakYaw, type Fallback, type PeakYaw } from './fallback';
 import { extendHold, holdProgress, type Hold } from './hold';
 import { instructionFor, settleCaption, showCaption, type Caption } from './instruction';
 import { TIMING } from './thresholds';
 
-/** All that the guidance knows. Times are milliseconds on any one clock. */
+/** The immutable state of the capture guidance. Timestamps are milliseconds from one clock. */
 export interface Guide {
   aim: Aim;
-  /** When this step began, or may be tried again. */
+  /** The start of the step, or the end of the retry delay after a rejected still. */
   startsAt: number;
-  /** The face in the latest reading, if that is fresh and has exactly one. */
+  /** Null unless the latest reading has exactly one face and has not expired. */
   face: DetectedFace | null;
   faceSeenAt: number;
-  shutterOpenAt: number;
+  /** The last time that the shutter had been enabled for at least `TIMING.holdMs`. */
+  confirmedAt: number;
   caption: Caption;
   hold: Hold | null;
-  farTurn: FarTurn | null;
-  escape: Escape;
+  peakYaw: PeakYaw | null;
+  fallback: Fallback;
 }
 
-export const startGuide = (aim: Aim, now: number): Guide => ({
-  aim,
-  startsAt: now,
-  face: null,
-  faceSeenAt: now,
-  shutterOpenAt: now,
-  caption: showCaption('starting', now),
-  hold: null,
-  farTurn: null,
-  escape: 'none',
-});
+export function createGuide(aim: Aim, now: number): Guide {
+  return {
+    aim,
+    startsAt: now,
+    face: null,
+    faceSeenAt: now,
+    confirmedAt: now,
+    caption: showCaption('starting', now),
+    hold: null,
+    peakYaw: null,
+    fallback: 'none',
+  };
+}
 
-export const isShutterOpen = ({ aim, face }: Guide): boolean =>
-  face !== null && isInWindow(aim.angle, face.yawDeg);
+export function isShutterEnabled({ aim, face }: Guide): boolean {
+  return face !== null && isInWindow(aim.angle, face.yawDeg);
+}
 
-/** From 0 to 1, at which auto-capture takes the photo. */
-export const autoCaptureProgress = ({ hold, startsAt }: Guide): number =>
-  hold ? holdProgress(hold, startsAt) : 0;
+/** Returns a fraction from 0 to 1. Auto-capture fires at 1. */
+export function getAutoCaptureProgress({ hold, startsAt }: Guide): number {
+  return hold ? holdProgress(hold, startsAt) : 0;
+}
 
-export const isAutoCaptureDue = (guide: Guide): boolean =>
-  isShutterOpen(guide) && autoCaptureProgress(guide) === 1;
+export function isAutoCaptureDue(guide: Guide): boolean {
+  return isShutterEnabled(guide) && getAutoCaptureProgress(guide) === 1;
+}
 
-function conclude(guide: Guide, now: number): Guide {
-  const { aim, face, caption, farTurn, startsAt } = guide;
-  const evidence = {
+/** Recomputes `caption` and `fallback` from the other fields. */
+function updateDerivedState(guide: Guide, now: number): Guide {
+  const { aim, face, caption, peakYaw, startsAt } = guide;
+  const fallbackInput = {
     angle: aim.angle,
-    farTurn,
-    closedSince: Math.max(guide.shutterOpenAt, startsAt),
-    missingMs: face ? 0 : now - Math.max(guide.faceSeenAt, startsAt),
+    peakYaw,
+    isShutterEnabled: isShutterEnabled(guide),
+    unconfirmedSince: Math.max(guide.confirmedAt, startsAt),
+    faceMissingMs: face ? 0 : now - Math.max(guide.faceSeenAt, startsAt),
   };
   return {
     ...guide,
     caption: settleCaption(caption, instructionFor(aim, face, caption.instruction), now),
-    escape: escapeFor(guide.escape, evidence, now),
+    fallback: getFallback(guide.fallback, fallbackInput, now),
   };
 }
 
-/** The detector has analysed a frame. */
-export function withReading(guide: Guide, faces: readonly DetectedFace[], now: number): Guide {
-  const { aim, hold } = guide;
+/** Applies the `faces` detected in one camera frame. */
+export function applyReading(guide: Guide, faces: readonly DetectedFace[], now: number): Guide {
   if (faces.length !== 1) {
-    const blinked = hold !== null && now - hold.lastAt <= TIMING.blinkMs;
-    return conclude({ ...guide, face: null, hold: blinked ? hold : null }, now);
+    const isBriefDropout = guide.hold !== null && now - guide.hold.lastAt <= TIMING.blinkMs;
+    const hold = isBriefDropout ? guide.hold : null;
+    return updateDerivedState({ ...guide, face: null, hold }, now);
   }
+
   const [face] = faces;
-  const open = isInWindow(aim.angle, face.yawDeg);
-  const flawless = instructionFor(aim, face, guide.caption.instruction) === 'hold';
-  return conclude(
-    {
-      ...guide,
-      face,
-      faceSeenAt: now,
-      shutterOpenAt: open ? now : guide.shutterOpenAt,
-      hold: open ? extendHold(hold, { angle: aim.angle, face, flawless }, now) : null,
-      farTurn: followTurn(guide.farTurn, face.yawDeg, now),
-    },
-    now,
-  );
+  const { angle } = guide.aim;
+  const isPoseCorrect = instructionFor(guide.aim, face, guide.caption.instruction) === 'hold';
+  const hold = isInWindow(angle, face.yawDeg)
+    ? extendHold(guide.hold, { angle, face, flawless: isPoseCorrect }, now)
+    : null;
+  const isConfirmed = hold !== null && now - hold.openedAt >= TIMING.holdMs;
+  const confirmedAt = isConfirmed ? now : guide.confirmedAt;
+  const peakYaw = updatePeakYaw(guide.peakYaw, face.yawDeg, now);
+  return updateDerivedState({ ...guide, face, faceSeenAt: now, confirmedAt, hold, peakYaw }, now);
 }
 
-/** Time has passed with no reading. */
-export function withTime(guide: Guide, now: number): Guide {
+/** Advances the clock without a reading, expiring one that is older than `TIMING.staleMs`. */
+export function applyTick(guide: Guide, now: number): Guide {
   if (guide.caption.instruction === 'starting') return guide;
-  const age = now - guide.faceSeenAt;
-  const face = age > TIMING.staleMs ? null : guide.face;
-  return conclude({ ...guide, face, hold: age > TIMING.gapMs ? null : guide.hold }, now);
+  const readingAgeMs = now - guide.faceSeenAt;
+  const face = readingAgeMs > TIMING.staleMs ? null : guide.face;
+  const hold = readingAgeMs > TIMING.gapMs ? null : guide.hold;
+  return updateDerivedState({ ...guide, face, hold }, now);
+}
+
+/** Keeps `face` and `peakYaw`, because patients start turning while the last still is saved. */
+export function startStep(guide: Guide, aim: Aim, now: number): Guide {
+  if (guide.caption.instruction === 'starting') return createGuide(aim, now);
+  const caption = showCaption(instructionFor(aim, guide.face, 'starting'), now + TIMING.readMs);
+  return { ...guide, aim, startsAt: now, caption, hold: null, fallback: 'none' };
 }
 
 /**
- * A step begins. What was seen of the head carries over, because patients start turning while the
- * last photo is still being saved.
+ * Restarts the step after `TIMING.retryMs`, when its still failed validation. A profile step also
+ * offers the fallback, because its stills may never pass.
  */
-export function withAim(guide: Guide, aim: Aim, now: number): Guide {
-  if (guide.caption.instruction === 'starting') return startGuide(aim, now);
-  const caption = showCaption(instructionFor(aim, guide.face, 'starting'), now + TIMING.readMs);
-  return { ...guide, aim, startsAt: now, caption, hold: null, escape: 'none' };
-}
-
-/** The photo did not bear out the live reading. On a profile that may never change. */
-export function withRejectedStill(guide: Guide, now: number): Guide {
+export function retryStep(guide: Guide, now: number): Guide {
   const startsAt = now + TIMING.retryMs;
-  const escape = isProfile(guide.aim.angle) ? 'offered' : 'none';
+  const fallback = isProfile(guide.aim.angle) ? 'offered' : 'none';
   const caption = showCaption('again', startsAt);
-  return conclude({ ...guide, startsAt, caption, hold: null, escape }, now);
+  return updateDerivedState({ ...guide, startsAt, caption, hold: null, fallback }, now);
 }

@@ -48,15 +48,15 @@ export const STEADINESS = {
   drift: 0.04,
 } as const;
 
-/** For the profile that a detector cannot confirm. */
-export const ESCAPE = {
-  passedDeg: 45,
-  /** Turning back to under this withdraws the offer. */
-  returnedDeg: 38,
-  /** A smaller gain than this is noise, not a head still turning. */
-  progressDeg: 3,
-  stalledMs: 1500,
-  vanishedMs: 700,
-  /** With no face for this long and no offer, the turn is asked for again. */
-  retraceMs: 2500,
+/** Thresholds for offering a profile capture without the angle check. */
+export const FALLBACK = {
+  /** The yaw that one face must reach, on the step's side, before the fallback is offered. */
+  minYawDeg: 45,
+  /** A yaw below this cancels the offer. */
+  resetYawDeg: 38,
+  /** A smaller increase in yaw is treated as detector noise. */
+  minIncreaseDeg: 3,
+  stallTimeoutMs: 1500,
+  faceLostTimeoutMs: 700,
+  repeatTurnTimeoutMs: 2500,
 } as const;

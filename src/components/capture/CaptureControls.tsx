@@ -31,7 +31,7 @@ export function CaptureControls({
   const { bottom } = useSafeAreaInsets();
   const [isAutoCaptureEnabled, setAutoCaptureEnabled] = usePreference('autoCapture');
   const { guideStore, aim, steps, shutter } = controller;
-  const fallback = useGuideSelector(guideStore, guide => guide.escape);
+  const fallback = useGuideSelector(guideStore, guide => guide.fallback);
   const isFallbackOffered = fallback === 'offered';
   const stepIndex = ANGLES.indexOf(aim.angle);
 
@@ -43,7 +43,7 @@ export function CaptureControls({
     <View style={[layout.column, styles.panel, { paddingBottom: Math.max(bottom, space.md) }]}>
       <InstructionBanner guideStore={guideStore} angle={aim.angle} stepLabel={stepLabel} />
       <View style={styles.gauge}>
-        {fallback === 'retrace' ? (
+        {fallback === 'repeatTurn' ? (
           <Text variant="caption" color="textSoft" centered maxFontSizeMultiplier={1}>
             {t('capture.fallback.repeatTurn')}
           </Text>

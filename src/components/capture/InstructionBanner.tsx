@@ -22,15 +22,14 @@ export function InstructionBanner({
 }: InstructionBannerProps): ReactElement {
   const { t } = useTranslation();
   const instruction = useGuideSelector(guideStore, selectInstruction);
-  const fallback = useGuideSelector(guideStore, guide => guide.escape);
+  const fallback = useGuideSelector(guideStore, guide => guide.fallback);
   // The store receives a new `angle` one render after this component does.
   const isStoreCurrent = useGuideSelector(guideStore, guide => guide.aim.angle) === angle;
 
   const { icon, color } = INSTRUCTION_STYLES[instruction];
   const isTurnToCamera = angle === 'frontal' && turnDirection(instruction) !== 0;
   const text = t(`capture.instructions.${isTurnToCamera ? 'faceCamera' : instruction}`);
-  const fallbackText = t(`capture.fallback.${fallback === 'offered' ? 'offered' : 'repeatTurn'}`);
-  const announcement = fallback === 'none' ? text : `${text}. ${fallbackText}`;
+  const announcement = fallback === 'none' ? text : `${text}. ${t(`capture.fallback.${fallback}`)}`;
 
   // The step and the instruction form one announcement, because a second would interrupt the first.
   const announcedStepRef = useRef('');

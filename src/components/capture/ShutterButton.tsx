@@ -1,4 +1,4 @@
-import { autoCaptureProgress, isShutterOpen } from '@semblante/domain';
+import { getAutoCaptureProgress, isShutterEnabled } from '@semblante/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -38,8 +38,8 @@ export function ShutterButton({
   onPress,
 }: ShutterButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isEnabled = useGuideSelector(guideStore, isShutterOpen);
-  const progress = useAnimatedGuideValue(guideStore, autoCaptureProgress, animationMs);
+  const isEnabled = useGuideSelector(guideStore, isShutterEnabled);
+  const progress = useAnimatedGuideValue(guideStore, getAutoCaptureProgress, animationMs);
   const progressProps = useAnimatedProps(() => ({
     strokeDashoffset: RING_CIRCUMFERENCE * (1 - progress.get()),
   }));

@@ -1,4 +1,4 @@
-import { isShutterOpen, YAW_WINDOWS, type Aim, type Guide } from '@semblante/domain';
+import { isShutterEnabled, YAW_WINDOWS, type Aim, type Guide } from '@semblante/domain';
 import clamp from 'lodash-es/clamp';
 import range from 'lodash-es/range';
 import type { ReactElement } from 'react';
@@ -94,7 +94,7 @@ export function YawGauge({ guideStore, aim }: YawGaugeProps): ReactElement {
 function Needle({ guideStore }: Pick<YawGaugeProps, 'guideStore'>): ReactElement | null {
   const format = useFormat();
   const readoutYawDeg = useGuideSelector(guideStore, selectReadoutYaw);
-  const isInWindow = useGuideSelector(guideStore, isShutterOpen);
+  const isInWindow = useGuideSelector(guideStore, isShutterEnabled);
   if (readoutYawDeg === null) return null;
 
   const color = isInWindow ? 'mint' : 'amber';

@@ -1,4 +1,4 @@
-import { startGuide, type Aim, type Guide } from '@semblante/domain';
+import { createGuide, type Aim, type Guide } from '@semblante/domain';
 import { useSyncExternalStore } from 'react';
 
 /**
@@ -12,7 +12,7 @@ export interface GuideStore {
 }
 
 export function createGuideStore(aim: Aim): GuideStore {
-  let guide = startGuide(aim, Date.now());
+  let guide = createGuide(aim, Date.now());
   const listeners = new Set<() => void>();
   return {
     getState: () => guide,

@@ -3,8 +3,6 @@ import { ANGLES, firstMissingAngle, type Angle } from '@semblante/domain';
 import { useEffect, useState } from 'react';
 import type { ScreenProps } from '../../types/navigation';
 import type { SessionView } from '../../types/session';
-import { useServices } from '../useServices';
-import { useSessionActions } from '../useSessionActions';
 
 const LAST_ANGLE = ANGLES[ANGLES.length - 1];
 
@@ -19,25 +17,14 @@ export interface CaptureSteps {
 export function useCaptureSteps(session: SessionView, retakeAngle?: Angle): CaptureSteps {
   const { id: sessionId, captures } = session;
   const navigation = useNavigation<ScreenProps<'Capture'>['navigation']>();
-  const { crashReports } = useServices();
-  const { remove: removeSession } = useSessionActions();
   const [selectedAngle, selectAngle] = useState(retakeAngle ?? null);
   const pendingAngle = selectedAngle ?? firstMissingAngle(captures);
   const isComplete = pendingAngle === null;
-  const isEmpty = ANGLES.every(angle => !captures[angle]);
 
   useEffect(() => {
     // `popTo` returns to Zones after a retake, and otherwise replaces this screen with Zones.
     if (isComplete) navigation.popTo('Zones', { sessionId });
   }, [isComplete, navigation, sessionId]);
-
-  // Keeps drafts with no capture out of the patient's history.
-  useEffect(() => {
-    if (!isEmpty) return undefined;
-    return navigation.addListener('beforeRemove', () => {
-      removeSession(sessionId).catch(error => crashReports.report(error));
-    });
-  }, [isEmpty, navigation, removeSession, sessionId, crashReports]);
 
   return { angle: pendingAngle ?? retakeAngle ?? LAST_ANGLE, isComplete, selectAngle };
 }

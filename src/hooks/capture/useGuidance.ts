@@ -1,8 +1,8 @@
 import {
-  startGuide,
-  withAim,
-  withReading,
-  withTime,
+  createGuide,
+  startStep,
+  applyReading,
+  applyTick,
   type Aim,
   type DetectedFace,
 } from '@semblante/domain';
@@ -23,21 +23,21 @@ export function useGuidance(aim: Aim, enabled: boolean): Guidance {
   const { angle, yawDeg } = aim;
 
   useLayoutEffect(() => {
-    guideStore.updateState((guide, now) => withAim(guide, { angle, yawDeg }, now));
+    guideStore.updateState((guide, now) => startStep(guide, { angle, yawDeg }, now));
   }, [guideStore, angle, yawDeg]);
 
   useEffect(() => {
     if (!enabled) return undefined;
-    const intervalId = setInterval(() => guideStore.updateState(withTime), TICK_INTERVAL_MS);
+    const intervalId = setInterval(() => guideStore.updateState(applyTick), TICK_INTERVAL_MS);
     return () => {
       clearInterval(intervalId);
-      guideStore.updateState((guide, now) => startGuide(guide.aim, now));
+      guideStore.updateState((guide, now) => createGuide(guide.aim, now));
     };
   }, [guideStore, enabled]);
 
   const handleFaces = useCallback(
     (faces: DetectedFace[]): void => {
-      if (enabled) guideStore.updateState((guide, now) => withReading(guide, faces, now));
+      if (enabled) guideStore.updateState((guide, now) => applyReading(guide, faces, now));
     },
     [guideStore, enabled],
   );

@@ -1,10 +1,10 @@
 import {
   isAutoCaptureDue,
-  isShutterOpen,
+  isShutterEnabled,
   judgeStill,
-  withAim,
-  withRejectedStill,
-  withTime,
+  startStep,
+  retryStep,
+  applyTick,
   type DetectedFace,
 } from '@semblante/domain';
 import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
@@ -77,11 +77,11 @@ export function useShutter(options: ShutterOptions): ShutterController {
       if (await saveStill(cameraRef.current, liveFace)) {
         haptics.play('success');
         // Restarts the hold, so that auto-capture cannot fire again before the step changes.
-        guideStore.updateState((guide, now) => withAim(guide, guide.aim, now));
+        guideStore.updateState((guide, now) => startStep(guide, guide.aim, now));
         onSaved();
       } else {
         haptics.play('warning');
-        guideStore.updateState(withRejectedStill);
+        guideStore.updateState(retryStep);
       }
     } catch (error) {
       handleCaptureError(error);
@@ -105,12 +105,12 @@ export function useShutter(options: ShutterOptions): ShutterController {
     isCapturing,
     capturePhoto() {
       // The reading may have expired since the button last rendered.
-      guideStore.updateState(withTime);
+      guideStore.updateState(applyTick);
       const guide = guideStore.getState();
-      if (isShutterOpen(guide)) void runCapture(guide.face);
+      if (isShutterEnabled(guide)) void runCapture(guide.face);
     },
     captureUnverifiedPhoto() {
-      if (guideStore.getState().escape === 'offered') void runCapture(null);
+      if (guideStore.getState().fallback === 'offered') void runCapture(null);
     },
   };
 }
