@@ -6,14 +6,20 @@ export const ROOT = join(__dirname, '../..');
 export const PLATFORMS = ['ios', 'android'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-/** Runs a tool and returns what it printed. If it fails, the error holds its complaint. */
-export const run = (tool: string, args: string[], settings: NodeJS.ProcessEnv = {}): string =>
-  execFileSync(tool, args, {
+/** Runs `executable` in `ROOT` and returns its stdout. On failure, the error message has its stderr. */
+export function runCommand(
+  executable: string,
+  args: string[],
+  environment: NodeJS.ProcessEnv = {},
+): string {
+  return execFileSync(executable, args, {
     cwd: ROOT,
-    env: { ...process.env, ...settings },
+    env: { ...process.env, ...environment },
     encoding: 'utf8',
     stdio: 'pipe',
   });
+}
 
-export const reactNative = (args: string[], settings?: NodeJS.ProcessEnv): string =>
-  run(join(ROOT, 'node_modules/.bin/react-native'), args, settings);
+export function runReactNativeCli(args: string[], environment?: NodeJS.ProcessEnv): string {
+  return runCommand(join(ROOT, 'node_modules/.bin/react-native'), args, environment);
+}
