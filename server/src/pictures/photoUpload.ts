@@ -3,6 +3,7 @@ import { LIMITS } from '@semblante/domain';
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { HttpError } from '../http/HttpError';
+import { createJsonTooLargeError, parseLimitedBody } from '../http/requestBody';
 
 interface PhotoUpload {
   photo: Buffer;
@@ -11,23 +12,21 @@ interface PhotoUpload {
 }
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
-const MOST_BODY_BYTES = LIMITS.imageBytes + LIMITS.jsonBytes + MULTIPART_OVERHEAD_BYTES;
+const MAX_BODY_BYTES = LIMITS.imageBytes + LIMITS.jsonBytes + MULTIPART_OVERHEAD_BYTES;
 
-const readParts = promisify(
+const parseMultipartBody = promisify(
   multer({
     limits: { files: 1, fields: 1, fileSize: LIMITS.imageBytes, fieldSize: LIMITS.jsonBytes },
   }).single('photo'),
 );
 
-const imageTooLarge = (): HttpError =>
+const createImageTooLargeError = (): HttpError =>
   new HttpError('image_too_large', { limit: LIMITS.imageBytes });
 
-function refusalOf(cause: unknown): HttpError {
+function convertUploadError(cause: unknown): HttpError {
   const code = cause instanceof MulterError ? cause.code : null;
-  if (code === 'LIMIT_FILE_SIZE') return imageTooLarge();
-  if (code === 'LIMIT_FIELD_VALUE') {
-    return new HttpError('json_too_large', { limit: LIMITS.jsonBytes });
-  }
+  if (code === 'LIMIT_FILE_SIZE') return createImageTooLargeError();
+  if (code === 'LIMIT_FIELD_VALUE') return createJsonTooLargeError();
   return new HttpError('invalid_request');
 }
 
@@ -41,12 +40,12 @@ function parseRequest(text: string | undefined): unknown {
 }
 
 /** Reads a multipart body made of the file `photo` and the JSON field `request`. */
-export async function readPhotoUpload(req: Request, res: Response): Promise<PhotoUpload> {
-  // multer reads a body to its end before it refuses it.
-  if (Number(req.headers['content-length']) > MOST_BODY_BYTES) throw imageTooLarge();
-  await readParts(req, res).catch((cause: unknown) => {
-    throw refusalOf(cause);
-  });
-  if (!req.file) throw new HttpError('invalid_request', { fields: { photo: 'required' } });
-  return { photo: req.file.buffer, request: parseRequest(req.body.request) };
+export async function readPhotoUpload(request: Request, response: Response): Promise<PhotoUpload> {
+  await parseLimitedBody(request, MAX_BODY_BYTES, createImageTooLargeError, () =>
+    parseMultipartBody(request, response).catch((cause: unknown) => {
+      throw convertUploadError(cause);
+    }),
+  );
+  if (!request.file) throw new HttpError('invalid_request', { fields: { photo: 'required' } });
+  return { photo: request.file.buffer, request: parseRequest(request.body.request) };
 }
