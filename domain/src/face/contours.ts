@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { limitArrayLength } from '../input';
 import { centerOf } from './geometry';
 import { pointSchema, type Box, type Point } from './shapes';
 
-const points = (count: number): z.ZodArray<typeof pointSchema> =>
-  z.array(pointSchema).length(count);
+const createContourSchema = (pointCount: number): z.ZodType<Point[], Point[]> =>
+  limitArrayLength(z.array(pointSchema).min(pointCount), pointCount);
 
 /**
  * The one shape that every detector's contours are brought to. In names, left and right are the
@@ -11,26 +12,26 @@ const points = (count: number): z.ZodArray<typeof pointSchema> =>
  */
 export const faceContoursSchema = z.object({
   /** Clockwise from the top centre; 18 is the chin. */
-  oval: points(36),
+  oval: createContourSchema(36),
   /** Brows run from the outer end to the glabella. */
-  leftBrowTop: points(5),
-  leftBrowBottom: points(5),
-  rightBrowTop: points(5),
-  rightBrowBottom: points(5),
+  leftBrowTop: createContourSchema(5),
+  leftBrowBottom: createContourSchema(5),
+  rightBrowTop: createContourSchema(5),
+  rightBrowBottom: createContourSchema(5),
   /** Eyes: 0 is the outer corner, 4 the upper lid, 8 the inner corner, 12 the lower lid. */
-  leftEye: points(16),
-  rightEye: points(16),
+  leftEye: createContourSchema(16),
+  rightEye: createContourSchema(16),
   /** Lips run from left to right. Only this list holds the mouth's corners. */
-  upperLipTop: points(11),
-  upperLipBottom: points(9),
-  lowerLipTop: points(9),
-  lowerLipBottom: points(9),
+  upperLipTop: createContourSchema(11),
+  upperLipBottom: createContourSchema(9),
+  lowerLipTop: createContourSchema(9),
+  lowerLipBottom: createContourSchema(9),
   /** From between the eyes toward the tip. */
-  noseBridge: points(2),
+  noseBridge: createContourSchema(2),
   /** From left to right. */
-  noseBottom: points(3),
-  leftCheek: points(1),
-  rightCheek: points(1),
+  noseBottom: createContourSchema(3),
+  leftCheek: createContourSchema(1),
+  rightCheek: createContourSchema(1),
 });
 export type FaceContours = z.output<typeof faceContoursSchema>;
 

@@ -1,3 +1,4 @@
+export * from './arrays';
 export * from './calendarDate';
 export * from './fields';
 export * from './paging';

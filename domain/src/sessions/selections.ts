@@ -11,7 +11,7 @@ import {
   type ZoneCode,
 } from '../catalog';
 import { pointSchema, type Point } from '../face';
-import { because, idSchema } from '../input';
+import { because, idSchema, limitArrayLength } from '../input';
 import { MOST_POLYGON_POINTS, type ZonePolygons } from '../zones';
 
 export interface Choice {
@@ -33,16 +33,20 @@ const selectionSchema = z
     id: idSchema.optional(),
     zoneCode: z.enum(ZONE_CODES),
     procedureCode: z.enum(PROCEDURE_CODES),
-    polygon: z.array(pointSchema).min(3).max(MOST_POLYGON_POINTS).nullable().default(null),
+    polygon: limitArrayLength(z.array(pointSchema).min(3), MOST_POLYGON_POINTS)
+      .nullable()
+      .default(null),
   })
   .refine(({ zoneCode, procedureCode }) => PROCEDURES[procedureCode].zoneCodes.includes(zoneCode), {
     ...because('procedure_not_offered'),
     path: ['procedureCode'],
   });
 
-export const selectionsSchema = z
-  .array(selectionSchema)
-  .refine(selections => new Set(selections.map(choiceKey)).size === selections.length);
+const MAX_SELECTIONS = PROCEDURE_CODES.flatMap(code => PROCEDURES[code].zoneCodes).length;
+
+export const selectionsSchema = limitArrayLength(z.array(selectionSchema), MAX_SELECTIONS).refine(
+  selections => new Set(selections.map(choiceKey)).size === selections.length,
+);
 
 /** Adds a procedure to a zone, or takes it off. Both sides of a paired zone change together. */
 export function toggleChoice(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { ANGLES } from '../capture';
 import type { ErrorCode } from '../errors';
 import { boxSchema, faceContoursSchema, type Size } from '../face';
-import { because, idSchema, instantSchema } from '../input';
+import { because, idSchema, instantSchema, limitArrayLength } from '../input';
 import { LANGUAGES } from '../language';
 import { selectionsSchema, type Selection } from './selections';
 
@@ -26,7 +26,7 @@ export type NewCapture = z.output<typeof newCaptureSchema>;
 export const projectionRequestSchema = z.object({
   id: idSchema,
   patientId: idSchema,
-  selections: selectionsSchema.min(1, because('required')),
+  selections: selectionsSchema.refine(selections => selections.length > 0, because('required')),
   /** The watermark's language, when the device's is newer than the account's. */
   language: z.enum(LANGUAGES).optional(),
   ...faceFields,
@@ -38,11 +38,9 @@ export const sessionSaveSchema = z.object({
   patientId: idSchema,
   createdAt: instantSchema,
   selections: selectionsSchema.default([]),
-  captureIds: z
-    .array(idSchema)
-    .min(1, because('required'))
-    .max(ANGLES.length)
-    .refine(ids => new Set(ids).size === ids.length),
+  captureIds: limitArrayLength(z.array(idSchema).min(1, because('required')), ANGLES.length).refine(
+    ids => new Set(ids).size === ids.length,
+  ),
   projectionId: idSchema.nullable().default(null),
 });
 export type SessionSave = z.output<typeof sessionSaveSchema>;
