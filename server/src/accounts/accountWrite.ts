@@ -7,23 +7,28 @@ export interface AccountWrite {
   practitionerId: string;
 }
 
+const IDLE_TRANSACTION_TIMEOUT_MS = 20_000;
+
 /**
- * Runs `work` in a transaction that holds the account's lock. One practitioner's writes thus take
- * turns across all server processes: what a guard finds stays true until the commit, and a write
- * that was in flight during a deletion sees that deletion.
+ * Runs `operation` in a transaction that locks the practitioner's row. This serializes the account's
+ * writes across processes: a guard's result stays valid until commit, and a write that was in
+ * flight during a deletion observes that deletion.
  */
 export function writeAsAccount<Result>(
   db: Knex,
   practitionerId: string,
-  work: (write: AccountWrite) => Promise<Result>,
+  operation: (write: AccountWrite) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async trx => {
+    // If this process or its disk hangs, PostgreSQL releases the lock. Otherwise the account's
+    // retries would wait for it and exhaust the connection pool of every process.
+    await trx.raw(`set local idle_in_transaction_session_timeout = ${IDLE_TRANSACTION_TIMEOUT_MS}`);
     const account = await activePractitioners(trx)
       .where({ id: practitionerId })
       .forNoKeyUpdate()
       .first('id');
     if (!account) throw new HttpError('account_deleted');
-    return work({ trx, practitionerId });
+    return operation({ trx, practitionerId });
   });
 }
 
