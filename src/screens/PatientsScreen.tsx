@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { layout, RoundButton } from '../components/kit';
 import { PatientList } from '../components/patients/PatientList';
 import { PatientSearchBox } from '../components/patients/PatientSearchBox';
@@ -15,9 +15,16 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
   const search = usePatientSearch();
   const addPatient = (): void => navigation.navigate('PatientForm', {});
   const openPatient = useCallback(
-    (patientId: string) => navigation.navigate('PatientDetail', { patientId }),
+    (patientId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('PatientDetail', { patientId });
+    },
     [navigation],
   );
+  const showAllMatches = (): void => {
+    Keyboard.dismiss();
+    search.submitSearch();
+  };
 
   return (
     <TabScreen
@@ -39,7 +46,7 @@ export function PatientsScreen({ navigation }: ScreenProps<'Patients'>): ReactEl
         <PatientSuggestions
           patients={search.suggestions}
           onOpen={openPatient}
-          onSeeAll={search.submitSearch}
+          onSeeAll={showAllMatches}
         />
       ) : (
         <PatientList

@@ -11,12 +11,13 @@ interface ListRowProps extends Omit<TouchableProps, 'children'> {
   detail?: string;
   color?: ColorName;
   leading?: ReactNode;
-  /** A chevron unless given; null for nothing. */
+  /** Defaults to a chevron icon. Pass null to render nothing. */
   trailing?: ReactNode;
-  /** More beneath the title. Put what it says in `aria-label` too. */
+  /** Rendered below `title` and `detail`. */
   children?: ReactNode;
 }
 
+/** Screen readers derive the row's label from its text content. */
 export function ListRow({
   title,
   detail,
@@ -28,13 +29,9 @@ export function ListRow({
   ...rest
 }: ListRowProps): ReactElement {
   return (
-    <Touchable
-      aria-label={detail === undefined ? title : `${title}, ${detail}`}
-      {...rest}
-      style={[layout.row, styles.row, style]}
-    >
+    <Touchable {...rest} style={[layout.row, styles.row, style]}>
       {leading}
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         <Text variant="strong" color={color}>
           {title}
         </Text>
@@ -52,5 +49,5 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.md },
-  words: { flex: 1, gap: space.xxs },
+  textColumn: { flex: 1, gap: space.xxs },
 });

@@ -40,6 +40,8 @@ export function PatientList({ query, onOpen, onAdd }: PatientListProps): ReactEl
           refreshing={isRefreshing}
           onRefresh={handleRefresh}
           tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.panel}
         />
       }
       contentContainerStyle={[layout.column, styles.content]}

@@ -24,7 +24,6 @@ export const PatientListRow = memo(function PatientListRow({
   return (
     <ListRow
       testID="patient-row"
-      aria-label={[name, ...detailLines, ...(waiting ? [t('sync.rowWaiting')] : [])].join(', ')}
       leading={<Avatar name={name} />}
       title={name}
       detail={detailLines.join('\n')}

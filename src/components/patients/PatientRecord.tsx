@@ -30,6 +30,7 @@ export function PatientRecord({
 
   return (
     <FlatList
+      tabIndex={0}
       data={sessions}
       renderItem={({ item }) => <SessionRow session={item} {...rowActions} />}
       contentContainerStyle={[layout.column, styles.content]}

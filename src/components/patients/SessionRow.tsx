@@ -20,16 +20,12 @@ export function SessionRow({ session, onOpen, onDiscard }: SessionRowProps): Rea
   const format = useFormat();
   const { createdAt, captures } = session;
   const isDraft = session.place === 'draft';
-  const day = format.day(createdAt);
-  const time = format.time(createdAt);
-  const statusLabel = t(`patients.sessions.places.${session.place}`);
 
   return (
     <View testID="session-row" style={layout.row}>
       <ListRow
-        aria-label={`${day}, ${time}, ${statusLabel}`}
-        title={day}
-        detail={time}
+        title={format.day(createdAt)}
+        detail={format.time(createdAt)}
         leading={
           <View aria-hidden style={[layout.center, styles.thumbnail]}>
             {captures.frontal ? (

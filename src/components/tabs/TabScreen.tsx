@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '../../config/theme';
 import { layout, Screen, Text } from '../kit';
 import { SyncStatusChip } from '../sync/SyncStatusChip';
 import { TabBar, type TabBarProps } from './TabBar';
+import { TabBarBackdrop } from './TabBarBackdrop';
 
 interface TabScreenProps extends TabBarProps {
   title: string;
@@ -28,7 +29,10 @@ export function TabScreen({
         </Text>
         {headerAction}
       </View>
-      {children}
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {children}
+      </KeyboardAvoidingView>
+      <TabBarBackdrop height={bottom + size.tabBar + size.touch} />
       <View style={[styles.floating, { bottom: bottom + space.md }]}>
         <SyncStatusChip />
         <TabBar {...tabBarProps} />
