@@ -31,6 +31,7 @@ const boundaries = [
 const certificateChecks = [
   'Property[key.name=/^(ignoreHTTPSErrors|trusty|checkServerIdentity)$/]',
   "Property[key.name='rejectUnauthorized'][value.value!=true]",
+  'AssignmentExpression[left.property.name=/^(rejectUnauthorized|checkServerIdentity|trusty)$/]',
   'Identifier[name=/^NODE_TLS_REJECT/]',
   'Literal[value=/^(NODE_TLS_REJECT|--ignore-certificate-errors$|--allow-insecure-localhost)/]',
 ].map(selector => ({ selector, message: 'Certificate checks stay on, in tests too.' }));
