@@ -9,17 +9,19 @@ export const CHECKOUT = path.resolve(__dirname, '../..');
 
 // The libraries ship their own web builds under these names. The project has no such files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
-const MOTION_LIBRARY = /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
-const MAY_HOLD_WORKLETS = /['"]worklet['"]|react-native-(reanimated|gesture-handler)/;
+const WORKLET_LIBRARY_PATTERN =
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
+const WORKLET_CODE_PATTERN = /['"]worklet['"]|react-native-(reanimated|gesture-handler)/;
 
-/** Runs the same Babel plugin as the phone's bundle, which finds what each worklet captures. */
-function worklets(): Plugin {
+/** Applies the phone bundle's worklets Babel plugin to the modules whose id matches `idPattern`. */
+function createWorkletsPlugin(idPattern: RegExp): Plugin {
   return {
     name: 'worklets',
     transform: {
-      filter: { id: /\.[jt]sx?$/, code: MAY_HOLD_WORKLETS },
+      filter: { id: idPattern, code: WORKLET_CODE_PATTERN },
       async handler(code, filename) {
-        if (filename.includes('node_modules') && !MOTION_LIBRARY.test(filename)) return null;
+        if (filename.includes('node_modules') && !WORKLET_LIBRARY_PATTERN.test(filename))
+          return null;
         const result = await transformAsync(code, {
           filename,
           cwd: CHECKOUT,
@@ -43,7 +45,7 @@ export function viteConfig(mode: Mode, root = path.join(CHECKOUT, 'dev/browser')
     configFile: false,
     envDir: false,
     logLevel: 'warn',
-    plugins: [react(), worklets()],
+    plugins: [react(), createWorkletsPlugin(/\.[jt]sx?$/)],
     define: {
       __DEV__: JSON.stringify(mode === 'development'),
       global: 'globalThis',
@@ -57,7 +59,8 @@ export function viteConfig(mode: Mode, root = path.join(CHECKOUT, 'dev/browser')
       rolldownOptions: {
         resolve: { extensions: EXTENSIONS },
         moduleTypes: { '.js': 'jsx' },
-        plugins: [worklets()],
+        // The dependency scan also passes the app's untranspiled TypeScript to these plugins.
+        plugins: [createWorkletsPlugin(WORKLET_LIBRARY_PATTERN)],
       },
     },
     build: {

@@ -31,7 +31,6 @@ export async function createViteMiddleware(server: Server): Promise<RequestHandl
       // The certificate's subject alternative names already restrict the host names.
       allowedHosts: true,
       fs: { allow: ALLOWED_PATHS.map(allowedPath => path.join(CHECKOUT, allowedPath)) },
-      warmup: { clientFiles: ['./main.tsx'] },
     },
   });
   server.once('close', () => void vite.close());

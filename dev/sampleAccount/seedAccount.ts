@@ -20,7 +20,10 @@ export interface SeededAccount extends Credentials {
 /** Registers through the API, so that seeded data passes the same validation as user input. */
 export async function seedAccount(
   { origin, ca }: Pick<Stack, 'origin' | 'ca'>,
-  credentials: Credentials = { email: `${randomUUID()}@example.com`, password: randomUUID() },
+  credentials: Credentials = {
+    email: `${randomUUID().slice(0, 8)}@example.com`,
+    password: randomUUID(),
+  },
 ): Promise<SeededAccount> {
   const http = axios.create({ baseURL: origin, httpsAgent: new Agent({ ca }), proxy: false });
   const { data } = await http.post<SignedIn>('/auth/register', {
