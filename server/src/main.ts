@@ -17,7 +17,7 @@ async function main(): Promise<void> {
     privateCa,
     tokenSecret: settings.TOKEN_SECRET,
     logger,
-    media: createDirectoryMediaStore(settings.MEDIA_FOLDER),
+    media: createDirectoryMediaStore(settings.MEDIA_DIRECTORY),
     mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM, privateCa }),
     model: createImageEditsModel({
       url: settings.MODEL_URL,
@@ -27,10 +27,12 @@ async function main(): Promise<void> {
     }),
   });
 
-  // The listeners stay: npm passes on a signal that its child may have had already.
-  const stopAsked = new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+  // `on`, not `once`: npm forwards a signal that this process may already have received.
+  const shutdownSignal = new Promise(resolve =>
+    process.on('SIGTERM', resolve).on('SIGINT', resolve),
+  );
   logger.info({ port: server.port }, 'Listening for HTTPS.');
-  await stopAsked;
+  await shutdownSignal;
   logger.info('Stopping once the requests in flight are answered.');
   await server.close();
 }

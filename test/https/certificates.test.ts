@@ -31,7 +31,7 @@ const FAULTS: [string, (authority: Authority) => Promise<KeyPair>, RegExp][] = [
   [
     'has half a chain',
     altered(({ cert }, ca) => ({ cert: `${cert}\n${ca.slice(0, 200)}` })),
-    /cert\.pem cannot be served/,
+    /cert\.pem is not a complete/,
   ],
   [
     'has no key in its key file',

@@ -1,10 +1,11 @@
 import { EventEmitter, once } from 'node:events';
-import { writeFileSync } from 'node:fs';
+import { renameSync, writeFileSync } from 'node:fs';
 import type { RequestListener } from 'node:http';
 import { join } from 'node:path';
 import { connect, type ConnectionOptions } from 'node:tls';
 import { createAuthority, type KeyPair } from '../../dev/tls';
 import { createLogger } from '../../server/src/logging/logger';
+import type { CertificateFiles } from '../../server/src/tls/certificate';
 import { createListener } from '../../server/src/tls/listener';
 import { scratchFolder } from '../support/scratchFolder';
 import { ANY_CIPHER } from '../support/untrustedPeers';
@@ -15,10 +16,19 @@ export const CBC_ONLY = { maxVersion: 'TLSv1.2', ciphers: 'ECDHE-ECDSA-AES128-SH
 const closes: (() => Promise<void>)[] = [];
 afterEach(() => Promise.all(closes.splice(0).map(close => close())));
 
-export function writeKeyPair({ cert, key }: KeyPair, folder = scratchFolder()) {
-  const files = { certFile: join(folder, 'cert.pem'), keyFile: join(folder, 'key.pem') };
-  writeFileSync(files.certFile, cert);
-  writeFileSync(files.keyFile, key);
+// The listener polls these files, and must not read one that is partly written.
+function writeFileAtomically(filePath: string, contents: string): void {
+  writeFileSync(`${filePath}.tmp`, contents);
+  renameSync(`${filePath}.tmp`, filePath);
+}
+
+export function writeKeyPair(
+  { cert, key }: KeyPair,
+  directory = scratchFolder(),
+): CertificateFiles {
+  const files = { certFile: join(directory, 'cert.pem'), keyFile: join(directory, 'key.pem') };
+  writeFileAtomically(files.certFile, cert);
+  writeFileAtomically(files.keyFile, key);
   return files;
 }
 

@@ -16,7 +16,7 @@ export async function productionSettings(stack: Stack) {
     TLS_KEY_FILE: certificate.keyFile,
     PRIVATE_CA_FILE: certificate.caFile,
     TOKEN_SECRET: tokenSecret,
-    MEDIA_FOLDER: stack.mediaFolder,
+    MEDIA_DIRECTORY: stack.mediaFolder,
     SMTP_URL: stack.inbox.url,
     MAIL_FROM: 'Semblante <no-reply@example.com>',
     // No model answers here. A test that generates names its own.

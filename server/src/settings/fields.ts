@@ -1,33 +1,61 @@
-import { X509Certificate } from 'node:crypto';
+import assert from 'node:assert/strict';
 import { accessSync, constants, readFileSync, statSync } from 'node:fs';
 import { parse } from 'pg-connection-string';
 import { z } from 'zod';
+import { parseCertificates } from '../tls/parseCertificates';
 
 export const text = z.string('is not set');
 
-/** A check that also fails when trying it throws. */
-const works =
-  (attempt: (value: string) => unknown) =>
-  (value: string): boolean => {
+/** Reports `message` when `parseValue` throws. The thrown error is dropped: it may quote a secret. */
+function createParsedSchema(
+  parseValue: (value: string) => string,
+  message: string,
+): z.ZodType<string, string> {
+  return text.transform((value, context) => {
     try {
-      return attempt(value) !== false;
+      return parseValue(value);
     } catch {
-      return false;
+      context.addIssue(message);
+      return z.NEVER;
     }
-  };
+  });
+}
 
-export const databaseUrl = text.refine(
-  works(url => /^postgres(ql)?:\/\//.test(url) && parse(url)),
-  'must be a postgres:// address, and any file that it names must be readable',
+function parseDatabaseUrl(value: string): string {
+  assert.match(value, /^postgres(ql)?:\/\/[^#]*$/i);
+  // The driver would read a trailing slash as part of the database name.
+  const url = value.replace(/^([^?]*\w)\/+(?=\?|$)/, '$1');
+  // An unencoded "/" in the password moves the host into the database name.
+  assert.doesNotMatch(parse(url).database ?? '', /@/);
+  return url;
+}
+
+function parseSmtpUrl(url: string): string {
+  assert.match(url, /^smtps?:\/\/[^/?#]+\/?$/i);
+  const { username, password } = new URL(url);
+  assert.doesNotThrow(() => decodeURIComponent(`${username}:${password}`));
+  return url;
+}
+
+function requireWritableDirectory(path: string): string {
+  assert.ok(statSync(path).isDirectory());
+  accessSync(path, constants.W_OK);
+  return path;
+}
+
+function readCaBundle(path: string): string {
+  const certificates = parseCertificates(readFileSync(path, 'utf8'));
+  return certificates.map(certificate => certificate.toString()).join('');
+}
+
+export const databaseUrl = createParsedSchema(
+  parseDatabaseUrl,
+  'must be a postgres:// URL with percent-encoded credentials, and any file that it names must be readable',
 );
 
-export const smtpUrl = text.refine(
-  works(url => {
-    const { username, password } = new URL(url);
-    decodeURIComponent(`${username}:${password}`);
-    return /^smtps?:\/\/[^/?#]+\/?$/i.test(url);
-  }),
-  'must be an smtp:// or smtps:// address with no query, and its login percent-encoded',
+export const smtpUrl = createParsedSchema(
+  parseSmtpUrl,
+  'must be an smtp:// or smtps:// URL with percent-encoded credentials and no query',
 );
 
 export const httpsUrl = text.pipe(
@@ -43,17 +71,15 @@ export const port = text
   .refine(digits => /^\d+$/.test(digits) && Number(digits) <= 65_535, 'must be a port number')
   .transform(Number);
 
-export const writableFolder = text.refine(
-  works(path => statSync(path).isDirectory() && accessSync(path, constants.W_OK)),
-  'must be a folder that exists and that the server can write to',
+export const writableDirectory = createParsedSchema(
+  requireWritableDirectory,
+  'must be an existing directory that the server can write to',
 );
 
-export const caFileContents = text
-  .refine(
-    works(path => new X509Certificate(readFileSync(path, 'utf8'))),
-    'must be a readable file of certificates in PEM form',
-  )
-  .transform(path => readFileSync(path, 'utf8'));
+export const caFileContents = createParsedSchema(
+  readCaBundle,
+  'must be a readable file of complete certificates in PEM format',
+);
 
 const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
