@@ -1,3 +1,5 @@
+import { singleLineSchema } from '../input';
+
 export const SUGGESTION_COUNT = 5;
 export const SUGGESTION_MIN_LENGTH = 2;
 
@@ -37,8 +39,10 @@ export function normalizeName(name: string): string {
   );
 }
 
-export const searchWords = (text: string): string[] =>
-  normalizeName(text).split(' ').filter(Boolean);
+export function getSearchWords(text: string): string[] {
+  // Stored names have passed `singleLineSchema`, which removes invisible characters from pasted text.
+  return normalizeName(singleLineSchema.parse(text)).split(' ').filter(Boolean);
+}
 
 // By code point, which is how PostgreSQL's "C" collation orders UTF-8; `<` compares UTF-16 units.
 function compareText(a: string, b: string): number {
@@ -87,7 +91,7 @@ export function searchByName<Person extends Named>(
   text: string,
   limit = Infinity,
 ): Person[] {
-  return bestMatches(people, searchWords(text), limit, () => 0);
+  return bestMatches(people, getSearchWords(text), limit, () => 0);
 }
 
 /** 0 when the name starts with the first word typed, 1 when a later word of it does, else 2. */
@@ -100,7 +104,7 @@ export function suggestByName<Person extends Named>(
   people: readonly Person[],
   text: string,
 ): Person[] {
-  if (normalizeName(text).length < SUGGESTION_MIN_LENGTH) return [];
-  const words = searchWords(text);
+  const words = getSearchWords(text);
+  if (words.join(' ').length < SUGGESTION_MIN_LENGTH) return [];
   return bestMatches(people, words, SUGGESTION_COUNT, key => suggestionRank(key, words[0]));
 }

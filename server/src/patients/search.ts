@@ -1,7 +1,7 @@
 import {
   idSchema,
   normalizeName,
-  searchWords,
+  getSearchWords,
   SUGGESTION_COUNT,
   SUGGESTION_MIN_LENGTH,
   type Page,
@@ -19,7 +19,8 @@ const escapeLike = (text: string): string => text.replace(/[\\%_]/g, '\\$&');
 
 function matching(db: Knex, practitionerId: string, text: string): Knex.QueryBuilder {
   const query = db('patients').where({ practitioner_id: practitionerId }).select(LISTED_COLUMNS);
-  for (const word of searchWords(text)) query.whereLike('name_normalized', `%${escapeLike(word)}%`);
+  for (const word of getSearchWords(text))
+    query.whereLike('name_normalized', `%${escapeLike(word)}%`);
   return query;
 }
 
@@ -44,7 +45,7 @@ export async function suggestPatients(
   text: string,
 ): Promise<PatientRow[]> {
   if (normalizeName(text).length < SUGGESTION_MIN_LENGTH) return [];
-  const firstWord = escapeLike(searchWords(text)[0]);
+  const firstWord = escapeLike(getSearchWords(text)[0]);
   const rows: ListedPatient[] = await matching(db, practitionerId, text)
     .orderByRaw(
       'case when name_normalized like ? then 0 when name_normalized like ? then 1 else 2 end',

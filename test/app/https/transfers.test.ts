@@ -30,13 +30,13 @@ describe.each(PLATFORMS)('on %s', platform => {
 
   it.each([
     ["d'Ávila & Sá #1 100% a+b [x]/?", "d'Ávila & Sá #1 100% a+b [x]/?"],
-    ['half an emoji \ud83d', 'half an emoji '],
-  ])('the search %j arrives as one value', async (q, arrived) => {
+    ['half an emoji \ud83d', 'half an emoji'],
+  ])('the search text %j is sent as one query parameter', async (q, expected) => {
     const { account, heard, origin } = await phoneAndServer(platform, json(200, { items: [] }));
 
     await account.listPatients({ q, cursor: undefined });
 
-    expect([...new URL(origin + heard[0].url).searchParams]).toEqual([['q', arrived]]);
+    expect([...new URL(origin + heard[0].url).searchParams]).toEqual([['q', expected]]);
   });
 
   it('an upload is a form of the JSON and the photo, byte for byte', async () => {
