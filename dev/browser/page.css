@@ -1,5 +1,6 @@
 @import './fonts.css';
 @import './panel/panel.css';
+@import './sliderLayers.css';
 
 html,
 body,

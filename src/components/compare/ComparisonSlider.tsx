@@ -19,7 +19,7 @@ import { useDecodedPair, type PictureSource } from '../../hooks/compare/useDecod
 import { NO_ZOOM, settleZoom, viewOfZone } from '../../hooks/compare/zoom';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { Button, layout, Spinner, StateView } from '../kit';
-import { AfterWindow } from './AfterWindow';
+import { AfterOverlay } from './AfterOverlay';
 import { PeekButton } from './PeekButton';
 import { PhotoPlane } from './PhotoPlane';
 import { SideLabel } from './SideLabel';
@@ -90,9 +90,9 @@ export function ComparisonSlider({
       <View style={[styles.viewport, fit.viewport]}>
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.pictures]}>
           <PhotoPlane {...plane} layers={pair.before} />
-          <AfterWindow comparison={comparison} width={width} open={ready}>
+          <AfterOverlay comparison={comparison} width={width} visible={ready}>
             <PhotoPlane {...plane} layers={pair.after} />
-          </AfterWindow>
+          </AfterOverlay>
         </View>
         {ready && (
           <>

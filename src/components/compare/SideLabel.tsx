@@ -6,7 +6,6 @@ import { colors, radius, space } from '../../config/theme';
 import { labelOpacity } from '../../hooks/compare/divider';
 import type { Comparison } from '../../hooks/compare/useComparison';
 import { Text } from '../kit';
-import { ownLayer } from './layers';
 
 interface SideLabelProps {
   side: 'before' | 'after';
@@ -18,13 +17,19 @@ interface SideLabelProps {
 export function SideLabel({ side, comparison, width, top }: SideLabelProps): ReactElement {
   const { t } = useTranslation();
   const { divider, peeking } = comparison;
-  const fade = useAnimatedStyle(() => {
-    const beforeShare = peeking.get() ? 1 : divider.get();
-    return { opacity: labelOpacity(side === 'before' ? beforeShare : 1 - beforeShare, width) };
+  const opacityStyle = useAnimatedStyle(() => {
+    const beforeFraction = peeking.get() ? 1 : divider.get();
+    return {
+      opacity: labelOpacity(side === 'before' ? beforeFraction : 1 - beforeFraction, width),
+    };
   });
 
   return (
-    <Animated.View aria-hidden style={[styles.label, styles[side], { top }, ownLayer, fade]}>
+    <Animated.View
+      testID={`comparison-label-${side}`}
+      aria-hidden
+      style={[styles.label, styles[side], { top }, opacityStyle]}
+    >
       <Text variant="label">{t(`compare.${side}`)}</Text>
     </Animated.View>
   );

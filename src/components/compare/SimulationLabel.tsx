@@ -9,7 +9,6 @@ import type { Fit } from '../../hooks/compare/fit';
 import type { Comparison } from '../../hooks/compare/useComparison';
 import { NO_ZOOM, placeBox } from '../../hooks/compare/zoom';
 import { layout, Text } from '../kit';
-import { ownLayer } from './layers';
 
 interface SimulationLabelProps {
   photo: FacePhoto;
@@ -45,14 +44,13 @@ export function SimulationLabel({ photo, fit, comparison }: SimulationLabelProps
 
   return (
     <Animated.View
-      testID="comparison-simulation"
+      testID="comparison-label-simulation"
       style={[
         layout.center,
         styles.label,
         place,
         place.right === 0 && styles.flushRight,
         place.bottom === 0 && styles.flushBottom,
-        ownLayer,
         visibility,
       ]}
     >
