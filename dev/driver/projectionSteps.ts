@@ -1,9 +1,33 @@
 import type { Locator } from '@playwright/test';
+import type { SeededAccount } from '../sampleAccount/seedAccount';
 import type { AppDriver } from './AppDriver';
+import { seedCapturedDraft } from './seedDraft';
+import { selectProcedure } from './zoneSteps';
+
+export const DRAFT_PATIENT_NAME = 'Ana Souza';
 
 /** The topmost slider: in presentation mode, the modal renders a second one over the screen's. */
 export function getComparisonSlider(app: AppDriver): Locator {
   return app.page.getByRole('slider', { name: app.t('compare.slider') }).last();
+}
+
+/** From Patients to the newest session of `DRAFT_PATIENT_NAME`. */
+export async function openLatestSession(app: AppDriver): Promise<void> {
+  await app.openPatient(DRAFT_PATIENT_NAME);
+  await app.page.getByTestId('session-row').getByRole('button').first().click();
+}
+
+/** Signs in and opens Zones on a seeded draft with a lip filler selected. Returns the session id. */
+export async function openDraftWithSelection(
+  app: AppDriver,
+  account: SeededAccount,
+): Promise<string> {
+  const patientId = await account.createPatient({ name: DRAFT_PATIENT_NAME });
+  await app.signIn(account);
+  const sessionId = await seedCapturedDraft(app, patientId);
+  await openLatestSession(app);
+  await selectProcedure(app, 'lips', 'lipFiller');
+  return sessionId;
 }
 
 /** From Zones to Projection. Resolves when both images are decoded and the slider is visible. */

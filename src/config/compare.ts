@@ -2,10 +2,9 @@
 export const compare = {
   handle: 48,
   line: 2,
-  tallestPanel: '55%',
+  panelMaxHeight: '55%',
   /** Three fit in a row, until large text makes them wrap. */
-  actionTile: '30%',
-  progressBar: 200,
+  actionTileMinWidth: '33%',
   /** The strip at the screen's edge where the system's back swipe starts. */
   backSwipeStrip: 20,
   /** A label is gone when its side is this narrow, and whole when it is this wide. */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ProjectionStage } from '../components/projection/ProjectionStage';
+import { ProjectionContent } from '../components/projection/ProjectionContent';
 import { SessionGone } from '../components/review/SessionGone';
 import { useSession } from '../hooks/useSession';
 import type { ScreenProps } from '../types/navigation';
@@ -11,5 +11,5 @@ export function ProjectionScreen({ navigation, route }: ScreenProps<'Projection'
   const session = useSession(route.params.sessionId);
   const frontal = session?.captures.frontal;
   if (!frontal) return <SessionGone onLeave={() => navigation.pop(CONSULTATION_SCREENS)} />;
-  return <ProjectionStage session={session} frontal={frontal} onBack={navigation.goBack} />;
+  return <ProjectionContent session={session} frontal={frontal} onBack={navigation.goBack} />;
 }

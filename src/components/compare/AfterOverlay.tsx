@@ -77,6 +77,8 @@ const styles = StyleSheet.create({
     left: -compare.line / 2,
     width: compare.line,
     backgroundColor: colors.text,
+    // Keeps the line visible against a white wall.
+    boxShadow: `0 0 2px ${colors.scrim}`,
   },
   // Over the neck rather than the face, and above the controls in the bottom corners.
   handle: {

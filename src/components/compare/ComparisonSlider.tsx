@@ -24,80 +24,85 @@ import { PeekButton } from './PeekButton';
 import { PhotoPlane } from './PhotoPlane';
 import { SideLabel } from './SideLabel';
 import { SimulationLabel } from './SimulationLabel';
+import { StatusOverlay } from './StatusOverlay';
 import { TouchSurface } from './TouchSurface';
-import { Veil } from './Veil';
 
 export interface SliderHandle {
-  /** Zooms to a zone's outline and puts the divider through it. Null is the whole face. */
-  show(outline: readonly Point[] | null): void;
+  /** Zooms to `polygon` and centers the divider on it. */
+  zoomToZone(polygon: readonly Point[]): void;
+  resetView(): void;
 }
 
 export interface ComparisonSliderProps {
   ref?: Ref<SliderHandle>;
   comparison: Comparison;
-  /** The frontal capture, which frames both pictures. */
+  /** The frontal capture, which determines the framing of both images. */
   photo: FacePhoto;
   before: PictureSource;
-  /** Null while there is no simulation to show. */
+  /** When null, only `before` is shown. */
   after: PictureSource | null;
-  /** Lies over the photo until both pictures are decoded. */
-  waiting?: ReactNode;
-  /** Leaves vertical drags to the page. */
+  /** Lets the enclosing scroll view handle vertical drags. */
   inScrollView?: boolean;
-  /** The height of the controls that float over its top. */
-  topClearance?: number;
+  /** Height of the controls that overlap the top of the slider. */
+  topInset?: number;
 }
 
-/** Before on the left, after on the right. Fills its parent as far as the head allows. */
+/** Before on the left, after on the right. Fills its parent unless that would crop the head. */
 export function ComparisonSlider({
   ref,
   comparison,
   photo,
   before,
   after,
-  waiting = <Spinner />,
   inScrollView = false,
-  topClearance = 0,
+  topInset = 0,
 }: ComparisonSliderProps): ReactElement {
   const { t } = useTranslation();
-  const [room, onLayout] = useMeasuredSize();
-  const fit = useMemo(() => room && fitPhoto(photo, room), [photo, room]);
-  const pair = useDecodedPair(before, after);
-  const ready = pair.status === 'ready';
+  const [containerSize, onLayout] = useMeasuredSize();
+  const fit = useMemo(
+    () => containerSize && fitPhoto(photo, containerSize),
+    [photo, containerSize],
+  );
+  const images = useDecodedPair(before, after);
+  const isReady = images.status === 'ready';
+  const isDownloading = before.status === 'loading' || after?.status === 'loading';
 
   useEffect(() => {
-    const unrevealed = ready && comparison.resting.get() === null;
-    if (unrevealed) glideDivider(comparison, MIDDLE, compare.revealMs);
-  }, [ready, comparison]);
+    const shouldReveal = isReady && comparison.resting.get() === null;
+    if (shouldReveal) glideDivider(comparison, MIDDLE, compare.revealMs);
+  }, [isReady, comparison]);
 
   useImperativeHandle(ref, () => ({
-    show(outline) {
-      if (!fit || !ready) return;
-      const view = outline
-        ? viewOfZone(fit, boundsOf(outline))
-        : { zoom: settleZoom(fit, NO_ZOOM), divider: MIDDLE };
-      glideZoom(comparison, fit, view.zoom);
-      glideDivider(comparison, view.divider);
+    zoomToZone(polygon) {
+      if (!fit || !isReady) return;
+      const { zoom, divider } = viewOfZone(fit, boundsOf(polygon));
+      glideZoom(comparison, fit, zoom);
+      glideDivider(comparison, divider);
+    },
+    resetView() {
+      if (!fit || !isReady) return;
+      glideZoom(comparison, fit, settleZoom(fit, NO_ZOOM));
+      glideDivider(comparison, MIDDLE);
     },
   }));
 
-  const stage = (): ReactNode => {
-    if (!room || !fit) return null;
+  const renderViewport = (): ReactNode => {
+    if (!containerSize || !fit) return null;
     const { width, height } = fit.viewport;
-    const plane = { pixels: photo, fit, zoom: comparison.zoom };
-    const top = Math.max(space.lg, topClearance - (room.height - height) / 2);
+    const planeProps = { pixels: photo, fit, zoom: comparison.zoom };
+    const labelTop = Math.max(space.lg, topInset - (containerSize.height - height) / 2);
     return (
       <View style={[styles.viewport, fit.viewport]}>
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.pictures]}>
-          <PhotoPlane {...plane} layers={pair.before} />
-          <AfterOverlay comparison={comparison} width={width} visible={ready}>
-            <PhotoPlane {...plane} layers={pair.after} />
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.images]}>
+          <PhotoPlane {...planeProps} layers={images.before} />
+          <AfterOverlay comparison={comparison} width={width} visible={isReady}>
+            <PhotoPlane {...planeProps} layers={images.after} />
           </AfterOverlay>
         </View>
-        {ready && (
+        {isReady && (
           <>
-            <SideLabel side="before" comparison={comparison} width={width} top={top} />
-            <SideLabel side="after" comparison={comparison} width={width} top={top} />
+            <SideLabel side="before" comparison={comparison} width={width} top={labelTop} />
+            <SideLabel side="after" comparison={comparison} width={width} top={labelTop} />
             <SimulationLabel photo={photo} fit={fit} comparison={comparison} />
             <TouchSurface comparison={comparison} fit={fit} inScrollView={inScrollView} />
             <PeekButton peeking={comparison.peeking} />
@@ -108,22 +113,30 @@ export function ComparisonSlider({
   };
 
   return (
-    <View testID="comparison" style={[layout.fill, layout.center, styles.room]} onLayout={onLayout}>
-      {stage()}
-      {pair.status === 'loading' && <Veil>{waiting}</Veil>}
-      {pair.status === 'failed' && (
-        <Veil>
+    <View
+      testID="comparison"
+      style={[layout.fill, layout.center, styles.container]}
+      onLayout={onLayout}
+    >
+      {renderViewport()}
+      {images.status === 'loading' && isDownloading && (
+        <StatusOverlay>
+          <Spinner />
+        </StatusOverlay>
+      )}
+      {images.status === 'failed' && (
+        <StatusOverlay>
           <StateView icon="image-broken-variant" tone="caution" title={t('compare.loadFailed')}>
-            <Button variant="secondary" label={t('common.retry')} onPress={pair.retry} />
+            <Button variant="secondary" label={t('common.retry')} onPress={images.retry} />
           </StateView>
-        </Veil>
+        </StatusOverlay>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  room: { overflow: 'hidden', backgroundColor: colors.photoGround },
+  container: { overflow: 'hidden', backgroundColor: colors.photoGround },
   viewport: { position: 'absolute', overflow: 'hidden' },
-  pictures: { pointerEvents: 'none' },
+  images: { pointerEvents: 'none' },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../../config/theme';
 import { useServices } from '../../hooks/useServices';
-import { Footer, layout, Screen } from '../kit';
+import { layout, Screen } from '../kit';
 import { HoldToExit } from './HoldToExit';
 
 interface PresentationProps {
@@ -14,13 +15,13 @@ interface PresentationProps {
 }
 
 /**
- * For handing the phone to the patient. As a modal it covers the app's notices, which can name other
- * patients, and has no back swipe. Android's back button only buzzes.
+ * The patient-facing mode. A modal covers the sync notices, which can name other patients, and has
+ * no back swipe. Android's back button only triggers a haptic.
  */
 export function Presentation({ visible, onExit, children }: PresentationProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { top } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -32,14 +33,19 @@ export function Presentation({ visible, onExit, children }: PresentationProps): 
       onRequestClose={() => haptics.play('warning')}
     >
       <Screen ground="photoGround">
-        {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-        <GestureHandlerRootView style={[layout.fill, { paddingTop: top }]}>
+        {/* At the top: away from the patient's grip, and from the buttons under the modal. */}
+        <View style={[styles.header, { marginTop: insets.top }]}>
+          <HoldToExit onExit={onExit} />
+        </View>
+        {/* On Android a modal is a separate window, outside the app's gesture root view. */}
+        <GestureHandlerRootView style={[layout.fill, { paddingBottom: insets.bottom }]}>
           {children}
         </GestureHandlerRootView>
-        <Footer>
-          <HoldToExit onExit={onExit} />
-        </Footer>
       </Screen>
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: space.md, paddingHorizontal: space.side },
+});

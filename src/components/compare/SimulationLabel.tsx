@@ -1,7 +1,7 @@
-import { watermarkBox, type FacePhoto } from '@semblante/domain';
+import { watermarkBox, type Box, type FacePhoto } from '@semblante/domain';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { colors, radius, space } from '../../config/theme';
 import { needsSimulationLabel } from '../../hooks/compare/divider';
@@ -16,43 +16,41 @@ interface SimulationLabelProps {
   comparison: Comparison;
 }
 
-/**
- * Stands in for the picture's own watermark whenever the divider, the zoom or the screen's edge
- * cuts it. It lies on the mark's place, so that half a mark never shows beside it.
- */
+/** Covers the visible part of the unzoomed `watermark`, so that no clipped text shows beside it. */
+function getPositionStyle(fit: Fit, watermark: Box): StyleProp<ViewStyle> {
+  const { viewport } = fit;
+  const { x, y, width, height } = placeBox(fit, NO_ZOOM, watermark);
+  if (x >= viewport.width || y >= viewport.height) return styles.defaultPosition;
+  const right = Math.max(0, viewport.width - x - width);
+  const bottom = Math.max(0, viewport.height - y - height);
+  return [
+    {
+      right,
+      bottom,
+      minWidth: viewport.width - x - right,
+      minHeight: viewport.height - y - bottom,
+    },
+    right === 0 && styles.atRightEdge,
+    bottom === 0 && styles.atBottomEdge,
+  ];
+}
+
+/** Replaces the image's watermark whenever the divider, the zoom or the viewport clips it. */
 export function SimulationLabel({ photo, fit, comparison }: SimulationLabelProps): ReactElement {
   const { t } = useTranslation();
   const { divider, zoom, peeking } = comparison;
   const { viewport } = fit;
-  const mark = useMemo(() => watermarkBox(photo), [photo]);
-  const placedMark = useDerivedValue(() => placeBox(fit, zoom.get(), mark));
-  const visibility = useAnimatedStyle(() => {
-    const needed = needsSimulationLabel(placedMark.get(), divider.get(), viewport);
-    return { opacity: needed && !peeking.get() ? 1 : 0 };
+  const watermark = useMemo(() => watermarkBox(photo), [photo]);
+  const watermarkInViewport = useDerivedValue(() => placeBox(fit, zoom.get(), watermark));
+  const opacityStyle = useAnimatedStyle(() => {
+    const isRequired = needsSimulationLabel(watermarkInViewport.get(), divider.get(), viewport);
+    return { opacity: isRequired && !peeking.get() ? 1 : 0 };
   });
-
-  const { x, y, width, height } = placeBox(fit, NO_ZOOM, mark);
-  const right = Math.max(0, viewport.width - x - width);
-  const bottom = Math.max(0, viewport.height - y - height);
-  const overMark = {
-    right,
-    bottom,
-    minWidth: viewport.width - x - right,
-    minHeight: viewport.height - y - bottom,
-  };
-  const place = overMark.minWidth > 0 && overMark.minHeight > 0 ? overMark : styles.corner;
 
   return (
     <Animated.View
       testID="comparison-label-simulation"
-      style={[
-        layout.center,
-        styles.label,
-        place,
-        place.right === 0 && styles.flushRight,
-        place.bottom === 0 && styles.flushBottom,
-        visibility,
-      ]}
+      style={[layout.center, styles.label, getPositionStyle(fit, watermark), opacityStyle]}
     >
       <Text variant="label">{t('compare.simulation')}</Text>
     </Animated.View>
@@ -68,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: colors.ground,
   },
-  corner: { right: space.lg, bottom: space.lg },
-  flushRight: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
-  flushBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  defaultPosition: { right: space.lg, bottom: space.lg },
+  atRightEdge: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  atBottomEdge: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -8,17 +8,17 @@ import type { SliderHandle } from './ComparisonSlider';
 
 interface ZoneChipsProps {
   selections: readonly Selection[];
-  slider: RefObject<SliderHandle | null>;
+  sliderRef: RefObject<SliderHandle | null>;
 }
 
-/** One chip for each selected zone that has an outline to zoom to. */
-export function ZoneChips({ selections, slider }: ZoneChipsProps): ReactElement | null {
+/** One chip for each selected zone that has a polygon to zoom to. */
+export function ZoneChips({ selections, sliderRef }: ZoneChipsProps): ReactElement | null {
   const { t } = useTranslation();
   const chips = ZONE_CODES.flatMap(code => {
-    const outline = selections.find(({ zoneCode }) => zoneCode === code)?.polygon;
-    if (!outline) return [];
+    const polygon = selections.find(({ zoneCode }) => zoneCode === code)?.polygon;
+    if (!polygon) return [];
     const { side, nameKey } = ZONES[code];
-    return { code, outline, name: t(`catalog.sides.${side}`, { region: t(nameKey) }) };
+    return { code, polygon, name: t(`catalog.sides.${side}`, { region: t(nameKey) }) };
   });
   if (chips.length === 0) return null;
 
@@ -31,15 +31,15 @@ export function ZoneChips({ selections, slider }: ZoneChipsProps): ReactElement 
       <Chip
         icon="fit-to-screen-outline"
         label={t('compare.wholeFace')}
-        onPress={() => slider.current?.show(null)}
+        onPress={() => sliderRef.current?.resetView()}
       />
-      {chips.map(({ code, outline, name }) => (
+      {chips.map(({ code, polygon, name }) => (
         <Chip
           key={code}
           icon="magnify-plus-outline"
           label={name}
           aria-label={t('compare.zoomTo', { zone: name })}
-          onPress={() => slider.current?.show(outline)}
+          onPress={() => sliderRef.current?.zoomToZone(polygon)}
         />
       ))}
     </ScrollView>

@@ -49,7 +49,7 @@ export function ActionTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: compare.actionTile,
+    minWidth: compare.actionTileMinWidth,
     alignItems: 'center',
     paddingVertical: space.sm,
     borderRadius: radius.sm,

@@ -9,42 +9,46 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { compare } from '../../config/compare';
 import { colors, radius, space } from '../../config/theme';
-import { StateView } from '../kit';
+import { StatusMessage } from './StatusMessage';
 
-/** The server reports no progress, so the bar follows the clock and fills at the time limit. */
+/** The server reports no progress, so the bar is time-based and completes at the timeout. */
 export function GenerationProgress(): ReactElement {
   const { t } = useTranslation();
-  const filled = useSharedValue(0);
-  const growth = useAnimatedStyle(() => ({ transform: [{ scaleX: filled.get() }] }));
+  const progress = useSharedValue(0);
+  const progressStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: progress.get() }] }));
 
   useEffect(() => {
-    filled.set(
+    progress.set(
       withTiming(1, {
         duration: LIMITS.generationMs,
         easing: Easing.out(Easing.exp),
         reduceMotion: ReduceMotion.Never,
       }),
     );
-  }, [filled]);
+  }, [progress]);
 
   return (
-    <StateView
+    <StatusMessage
       icon="face-woman-shimmer-outline"
+      tone="accent"
       title={t('projection.generating')}
       message={t('projection.generatingNote')}
     >
-      <View role="progressbar" aria-label={t('projection.generating')} style={styles.track}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.bar, growth]} />
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('projection.generating')}
+        style={styles.track}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, styles.bar, progressStyle]} />
       </View>
-    </StateView>
+    </StatusMessage>
   );
 }
 
 const styles = StyleSheet.create({
   track: {
-    width: compare.progressBar,
     height: space.xs,
     borderRadius: radius.pill,
     overflow: 'hidden',

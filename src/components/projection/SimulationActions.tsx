@@ -52,5 +52,5 @@ export function SimulationActions({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs, paddingHorizontal: space.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: space.xs },
 });

@@ -1,65 +1,51 @@
-import { FRAME_ASPECT } from '@semblante/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { FRAME_ASPECT, type Selection, type Size } from '@semblante/domain';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../config/theme';
-import type { SessionView } from '../../types/session';
+import type { CaptureView, ProjectionView } from '../../types/session';
 import type { SliderHandle } from '../compare/ComparisonSlider';
 import { SessionComparison } from '../compare/SessionComparison';
 import { ZoneChips } from '../compare/ZoneChips';
-import { Button, layout, Text } from '../kit';
+import { Text } from '../kit';
 import { ProfileNote } from '../projection/ProfileNote';
 
 interface ReviewSimulationProps {
-  session: SessionView;
+  frontal: CaptureView;
+  projection: ProjectionView;
+  selections: readonly Selection[];
+  scrollViewSize: Size;
+  presenting: boolean;
+  onExitPresentation(): void;
 }
 
-export function ReviewSimulation({ session }: ReviewSimulationProps): ReactElement {
+export function ReviewSimulation({
+  selections,
+  scrollViewSize,
+  ...comparisonProps
+}: ReviewSimulationProps): ReactElement {
   const { t } = useTranslation();
-  const [presenting, setPresenting] = useState(false);
-  const slider = useRef<SliderHandle>(null);
-  const { captures, projection, selections } = session;
-
-  if (!projection || !captures.frontal) {
-    return (
-      <Text variant="note" color="textSoft" style={layout.column}>
-        {t('projection.review.noSimulation')}
-      </Text>
-    );
-  }
+  const sliderRef = useRef<SliderHandle>(null);
+  const width = Math.min(scrollViewSize.width, size.column);
+  // The simulation label is at the slider's bottom edge, which must be visible without scrolling.
+  const height = Math.min(width / FRAME_ASPECT, scrollViewSize.height - space.xxl);
 
   return (
-    <View style={styles.block}>
-      <View style={styles.frame}>
-        <SessionComparison
-          ref={slider}
-          inScrollView
-          frontal={captures.frontal}
-          projection={projection}
-          presenting={presenting}
-          onExitPresentation={() => setPresenting(false)}
-        />
+    <View style={[styles.container, { width }]}>
+      <View style={{ height }}>
+        <SessionComparison ref={sliderRef} inScrollView {...comparisonProps} />
       </View>
-      <ZoneChips selections={selections} slider={slider} />
-      {projection.generative && (
+      <ZoneChips selections={selections} sliderRef={sliderRef} />
+      {comparisonProps.projection.generative && (
         <Text variant="label" color="textSoft" centered>
           {t('projection.titleGenerative')}
         </Text>
       )}
       <ProfileNote selections={selections} />
-      <View style={layout.column}>
-        <Button
-          variant="secondary"
-          icon="fullscreen"
-          label={t('compare.present')}
-          onPress={() => setPresenting(true)}
-        />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  block: { width: '100%', maxWidth: size.column, alignSelf: 'center', gap: space.md },
-  frame: { width: '100%', aspectRatio: FRAME_ASPECT },
+  container: { alignSelf: 'center', gap: space.md },
 });

@@ -5,29 +5,35 @@ import { useAttempt } from '../useAttempt';
 import { useSessionActions } from '../useSessionActions';
 import { useToast } from '../useToast';
 
-/** Asks, deletes, and leaves the screen. `leaving` stays true while the screen slides away. */
-export function useDeleteSession(sessionId: string): { askToDelete(): void; leaving: boolean } {
+interface SessionDeletion {
+  /** Shows a confirmation dialog, then deletes the session and navigates back. */
+  confirmDeletion(): void;
+  /** Stays true during the screen's exit transition. */
+  isDeleting: boolean;
+}
+
+export function useDeleteSession(sessionId: string): SessionDeletion {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sessions = useSessionActions();
-  const attempt = useAttempt();
-  const toast = useToast();
-  const [leaving, setLeaving] = useState(false);
+  const sessionActions = useSessionActions();
+  const runAction = useAttempt();
+  const showToast = useToast();
+  const [isDeleting, setIsDeleting] = useState(false);
 
-  const deleteAndLeave = async (): Promise<void> => {
-    setLeaving(true);
+  const deleteSession = async (): Promise<void> => {
+    setIsDeleting(true);
     try {
-      await sessions.remove(sessionId);
+      await sessionActions.remove(sessionId);
     } catch (error) {
-      setLeaving(false);
+      setIsDeleting(false);
       throw error;
     }
-    toast(t('projection.review.deleted'));
+    showToast(t('projection.review.deleted'));
     navigation.goBack();
   };
 
-  const askToDelete = (): void =>
-    void attempt(deleteAndLeave, {
+  const confirmDeletion = (): void =>
+    void runAction(deleteSession, {
       title: t('projection.review.deleteTitle'),
       message: t('projection.review.deleteMessage'),
       note: t('common.recordsReminder'),
@@ -35,5 +41,5 @@ export function useDeleteSession(sessionId: string): { askToDelete(): void; leav
       destructive: true,
     });
 
-  return { askToDelete, leaving };
+  return { confirmDeletion, isDeleting };
 }

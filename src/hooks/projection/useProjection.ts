@@ -6,52 +6,61 @@ import type { SessionView } from '../../types/session';
 import { useAnnouncement } from '../useAnnouncement';
 import { usePatient } from '../usePatient';
 import { useSessionActions } from '../useSessionActions';
-import { obstacleOf, type Obstacle, type WayOn } from './obstacle';
+import { useSync } from '../useSync';
+import {
+  getBlockerCode,
+  getRecoveryAction,
+  type BlockerCode,
+  type RecoveryAction,
+} from './generationBlocker';
 
-interface Action {
+interface RecoveryButton {
   label: string;
   onPress(): void;
 }
 
-/** An obstacle in words, with the button that leads past it. */
-export interface Setback {
-  code: Obstacle['code'];
+export interface BlockerView {
+  code: BlockerCode;
   title: string;
-  advice: string;
-  /** Null when the way on is the screen's own Save session. */
-  action: Action | null;
+  message: string;
+  /** Null when the recovery action is the screen's own Save session button. */
+  button: RecoveryButton | null;
 }
 
-interface Projecting {
-  consented: boolean;
-  setback: Setback | null;
-  generate(): void;
+interface ProjectionState {
+  hasConsent: boolean;
+  blocker: BlockerView | null;
+  generateProjection(): void;
 }
 
-const OPENING_MS = 800;
+/** Zones navigates here before the draft's `generating` status has been persisted. */
+const MOUNT_GRACE_PERIOD_MS = 800;
 
-/** Zones asks for the picture as it opens this screen, and the draft says so only once stored. */
-function useOpening(): boolean {
-  const [opening, setOpening] = useState(true);
+function useMountGracePeriod(): boolean {
+  const [isActive, setIsActive] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setOpening(false), OPENING_MS);
+    const timer = setTimeout(() => setIsActive(false), MOUNT_GRACE_PERIOD_MS);
     return () => clearTimeout(timer);
   }, []);
-  return opening;
+  return isActive;
 }
 
-export function useProjection(session: SessionView): Projecting {
+export function useProjection(session: SessionView): ProjectionState {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Projection'>['navigation']>();
-  const sessions = useSessionActions();
+  const sessionActions = useSessionActions();
   const { id: sessionId, patientId } = session;
-  const consented = Boolean(usePatient(patientId).patient?.imageConsentAt);
-  const generate = (): void => void sessions.generate(sessionId);
+  const hasConsent = Boolean(usePatient(patientId).patient?.imageConsentAt);
+  const { online: isOnline } = useSync();
+  const isInGracePeriod = useMountGracePeriod();
+  const generateProjection = (): void => void sessionActions.generate(sessionId);
 
-  const explain = ({ code, way }: Obstacle): Setback => {
-    const first = code === 'not_generated';
-    const actions: Record<WayOn, Action | null> = {
-      retry: { label: t(first ? 'zones.generate' : 'common.retry'), onPress: generate },
+  const createBlockerView = (code: BlockerCode): BlockerView => {
+    const buttons: Record<RecoveryAction, RecoveryButton | null> = {
+      retry: {
+        label: t(code === 'not_generated' ? 'zones.generate' : 'common.retry'),
+        onPress: generateProjection,
+      },
       adjust: {
         label: t('projection.adjust'),
         onPress: () => navigation.popTo('Zones', { sessionId }),
@@ -66,18 +75,20 @@ export function useProjection(session: SessionView): Projecting {
       },
       save: null,
     };
+    const recoveryAction = getRecoveryAction(code, session);
+    const hasSpecificTitle = code === 'not_generated' || code === 'offline';
     return {
       code,
-      title: first || code === 'offline' ? t(`projection.obstacles.${code}`) : t(`errors.${code}`),
-      advice: t(`projection.advice.${way}`),
-      action: actions[way],
+      title: hasSpecificTitle ? t(`projection.blockers.${code}`) : t(`errors.${code}`),
+      message: t(`projection.advice.${recoveryAction}`),
+      button: buttons[recoveryAction],
     };
   };
 
-  const obstacle = obstacleOf(session, consented);
-  const tooSoon = useOpening() && obstacle?.code === 'not_generated';
-  const setback = obstacle && !tooSoon ? explain(obstacle) : null;
-  const outcome = setback?.title ?? (session.projection && t('projection.ready'));
-  useAnnouncement(session.status === 'generating' ? t('projection.generating') : outcome);
-  return { consented, setback, generate };
+  const code = getBlockerCode(session, { hasConsent, isOnline });
+  const isRequestPending = isInGracePeriod && code === 'not_generated';
+  const blocker = code && !isRequestPending ? createBlockerView(code) : null;
+  const resultText = blocker?.title ?? (session.projection && t('projection.ready'));
+  useAnnouncement(session.status === 'generating' ? t('projection.generating') : resultText);
+  return { hasConsent, blocker, generateProjection };
 }

@@ -8,6 +8,7 @@ export const projection: typeof english = {
   ready: 'La simulación está lista',
   profileNote: 'Los cambios en mentón, nariz y papada se ven sobre todo de perfil.',
   save: 'Guardar sesión',
+  actions: 'Acciones',
   regenerate: 'Regenerar',
   left_zero: 'No quedan',
   left_one: 'Queda {{count}} de {{limit}}',
@@ -21,7 +22,7 @@ export const projection: typeof english = {
     denied: 'La imagen no se guardó. En Ajustes, permite que Semblante añada fotos.',
     openSettings: 'Abrir Ajustes',
   },
-  obstacles: {
+  blockers: {
     offline: 'Conéctate para generar',
     not_generated: 'Aún no hay simulación de esta selección',
   },

@@ -8,6 +8,7 @@ export const projection: typeof english = {
   ready: 'A simulação está pronta',
   profileNote: 'Mudanças no mento, no nariz e na papada aparecem mais de perfil.',
   save: 'Salvar sessão',
+  actions: 'Ações',
   regenerate: 'Gerar de novo',
   left_zero: 'Nenhuma restante',
   left_one: 'Resta {{count}} de {{limit}}',
@@ -21,7 +22,7 @@ export const projection: typeof english = {
     denied: 'A imagem não foi salva. Nos Ajustes, permita que o Semblante adicione fotos.',
     openSettings: 'Abrir Ajustes',
   },
-  obstacles: {
+  blockers: {
     offline: 'Conecte-se para gerar',
     not_generated: 'Ainda não há simulação destas seleções',
   },
