@@ -6,8 +6,9 @@ export interface Retoucher extends ProjectionModel {
   behaviour: 'succeed' | 'refuse' | 'hang' | 'fail';
 }
 
-/** Stands in for the generative model, with the tools of a photo retoucher. */
+/** A development replacement for the generative model that warps, smooths and relights. */
 export function createRetoucher(): Retoucher {
+  let editCount = 0;
   const retoucher: Retoucher = {
     name: 'retoucher',
     generative: false,
@@ -15,10 +16,12 @@ export function createRetoucher(): Retoucher {
     async edit(request) {
       const { behaviour } = retoucher;
       if (behaviour === 'refuse') return null;
-      if (behaviour === 'fail') throw new Error('The retoucher is set to fail');
+      if (behaviour === 'fail') throw new Error("retoucher.behaviour is 'fail'");
       if (behaviour === 'hang' && !request.signal.aborted) await once(request.signal, 'abort');
       request.signal.throwIfAborted();
-      return retouch(request);
+      // Consecutive seeds always yield distinct strengths; two random seeds may not.
+      editCount += 1;
+      return retouch({ ...request, seed: editCount });
     },
   };
   return retoucher;

@@ -16,7 +16,9 @@ export interface Stencil extends Size {
 /** One line. `text` is Pango markup, so it is never a user's. */
 export async function lettering(text: string, fontPixels: number): Promise<Stencil> {
   const font = `${FONT} ${Math.max(1, fontPixels).toFixed(1)}`;
-  const { data, info } = await sharp({ text: { text: STRUT + text + STRUT, font, fontfile: FONT_FILE } })
+  const { data, info } = await sharp({
+    text: { text: STRUT + text + STRUT, font, fontfile: FONT_FILE },
+  })
     .extractChannel(0)
     .raw()
     .toBuffer({ resolveWithObject: true });

@@ -1,0 +1,66 @@
+import type { Choice } from '@semblante/domain';
+import { createRetoucher } from '../../dev/retoucher';
+import type { Raster } from '../../server/src/pictures/raster';
+import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
+import { createModelInput, type ModelInput } from './support/modelInput';
+import { decodeImage, listChangedPixels } from './support/pixels';
+import { CATALOG_ENTRIES, createSelections, loadSamplePhoto } from './support/samplePatient';
+
+const INPUT_SIDE = 256;
+/** A change is visible if 20 pixels, about 25 mm² of skin at this size, differ by 4 levels. */
+const VISIBLE_DIFFERENCE = 4;
+const VISIBLE_PIXEL_COUNT = 20;
+
+let photo: Raster;
+beforeAll(async () => {
+  photo = await decodeImage(await loadSamplePhoto(448));
+});
+
+function createRequest({ image, crop }: ModelInput, choices: Choice[]): ModelRequest {
+  const { signal } = new AbortController();
+  return { picture: image, face: crop.face, choices, prompt: '', seed: 0, signal };
+}
+
+async function countChangedPixels(first: Buffer | null, second: Buffer | null, minDifference = 1) {
+  const firstRaster = await decodeImage(first!);
+  const secondRaster = await decodeImage(second!);
+  return listChangedPixels(firstRaster, secondRaster, minDifference).length;
+}
+
+describe.each(CATALOG_ENTRIES)('$procedureCode on $region', ({ region, procedureCode }) => {
+  const retoucher = createRetoucher();
+  let request: ModelRequest;
+  let output: Buffer | null;
+  beforeAll(async () => {
+    const selections = createSelections(region, procedureCode);
+    const input = await createModelInput(photo, selections, { side: INPUT_SIDE });
+    request = createRequest(input, selections);
+    output = await retoucher.edit(request);
+  });
+
+  it('produces a visible change', async () => {
+    const pixelCount = await countChangedPixels(request.picture, output, VISIBLE_DIFFERENCE);
+
+    expect(pixelCount).toBeGreaterThanOrEqual(VISIBLE_PIXEL_COUNT);
+  });
+
+  it('produces a different image when regenerated', async () => {
+    const regenerated = await retoucher.edit(request);
+
+    expect(await countChangedPixels(output, regenerated)).toBeGreaterThan(VISIBLE_PIXEL_COUNT);
+  });
+});
+
+it('produces a visible change for a face without contours', async () => {
+  const selections = [{ zoneCode: 'lips', procedureCode: 'lipFiller', polygon: null } as const];
+  const input = await createModelInput(photo, selections, { contours: null, side: INPUT_SIDE });
+
+  const output = await createRetoucher().edit(createRequest(input, selections));
+
+  const pixelCount = await countChangedPixels(input.image, output, VISIBLE_DIFFERENCE);
+  expect(pixelCount).toBeGreaterThanOrEqual(VISIBLE_PIXEL_COUNT);
+});
+
+it('is not marked as generative', () => {
+  expect(createRetoucher().generative).toBe(false);
+});
