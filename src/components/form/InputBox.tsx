@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, radius, size, space, typography } from '../../config/theme';
+import { MAX_FONT_SCALE } from '../kit/Text';
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -24,13 +25,14 @@ export function InputBox({
         keyboardAppearance="dark"
         placeholderTextColor={colors.textFaint}
         cursorColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={event => {
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, input.multiline && styles.tall]}
+        style={[styles.input, input.multiline && styles.multiline]}
       />
       {trailing}
     </View>
@@ -60,12 +62,18 @@ const styles = StyleSheet.create({
     minHeight: size.button,
     paddingHorizontal: 0,
     color: colors.text,
-    // No line height: on iOS it pushes a single line off centre.
+    // `lineHeight` is omitted: on iOS it shifts single-line text off the vertical centre.
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     // The box's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  tall: { minHeight: 2 * size.button, paddingVertical: space.md, textAlignVertical: 'top' },
+  // `maxHeight` makes long text scroll inside the input, which keeps the caret above the keyboard.
+  multiline: {
+    minHeight: 2 * size.button,
+    maxHeight: 3 * size.button,
+    paddingVertical: space.md,
+    textAlignVertical: 'top',
+  },
 });

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../config/theme';
 import { ConfirmContext, type Confirm, type Question } from '../../hooks/useConfirm';
 import { Button } from './Button';
@@ -13,55 +14,61 @@ interface ConfirmProviderProps {
   children: ReactNode;
 }
 
-interface Asked extends Question {
-  settle(confirmed: boolean): void;
+interface ConfirmRequest extends Question {
+  resolve(confirmed: boolean): void;
 }
 
 export function ConfirmProvider({ children }: ConfirmProviderProps): ReactElement {
   const { t } = useTranslation();
-  // The question outlives `visible`, so its text stays while the dialog fades.
-  const [asked, setAsked] = useState<Asked | null>(null);
+  const insets = useSafeAreaInsets();
+  // `request` is kept after `visible` turns false, so the text stays during the fade-out.
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const [visible, setVisible] = useState(false);
 
   const confirm = useCallback<Confirm>(
     question =>
-      new Promise(settle => {
-        setAsked({ ...question, settle });
+      new Promise(resolve => {
+        setRequest({ ...question, resolve });
         setVisible(true);
       }),
     [],
   );
-  const answer = (confirmed: boolean): void => {
+  const closeDialog = (confirmed: boolean): void => {
     setVisible(false);
-    asked?.settle(confirmed);
+    request?.resolve(confirmed);
+  };
+
+  const safeAreaPadding = {
+    paddingTop: insets.top + space.lg,
+    paddingBottom: insets.bottom + space.lg,
   };
 
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {asked && (
+      {request && (
         <Overlay
           visible={visible}
-          label={asked.title}
-          onClose={() => answer(false)}
-          style={[layout.center, styles.stage]}
+          label={request.title}
+          onClose={() => closeDialog(false)}
+          style={[layout.center, styles.container, safeAreaPadding]}
         >
           <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
             <Text role="heading" variant="heading">
-              {asked.title}
+              {request.title}
             </Text>
-            <Text color="textSoft">{asked.message}</Text>
-            {asked.note !== undefined && <Callout tone="caution" message={asked.note} />}
+            <Text color="textSoft">{request.message}</Text>
+            {request.note !== undefined && <Callout tone="caution" message={request.note} />}
             <View style={styles.actions}>
               <Button
-                variant={asked.destructive ? 'danger' : 'primary'}
-                label={asked.confirmLabel}
-                onPress={() => answer(true)}
+                variant={request.destructive ? 'danger' : 'primary'}
+                label={request.confirmLabel}
+                onPress={() => closeDialog(true)}
               />
               <Button
                 variant="secondary"
-                label={asked.cancelLabel ?? t('common.cancel')}
-                onPress={() => answer(false)}
+                label={request.cancelLabel ?? t('common.cancel')}
+                onPress={() => closeDialog(false)}
               />
             </View>
           </ScrollView>
@@ -72,7 +79,7 @@ export function ConfirmProvider({ children }: ConfirmProviderProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  stage: { paddingHorizontal: space.side, paddingVertical: space.xxl },
+  container: { paddingHorizontal: space.side },
   dialog: {
     flexGrow: 0,
     width: '100%',

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors } from '../../config/theme';
 import { layout } from './layout';
 
@@ -11,8 +11,13 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** Dims the screen. A tap outside, Android's back button and the escape gesture all close it. */
+/** A modal with a scrim. A scrim tap, Android's back button or the escape gesture calls `onClose`. */
 export function Overlay({ visible, label, onClose, style, children }: OverlayProps): ReactElement {
+  // An open keyboard would cover the modal's controls, or take the first tap to dismiss itself.
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
       transparent

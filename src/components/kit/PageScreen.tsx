@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../config/theme';
+import { useScrollToFocusedInput } from '../../hooks/form/useScrollToFocusedInput';
 import { Footer } from './Footer';
 import { layout } from './layout';
 import { Screen } from './Screen';
@@ -11,14 +13,14 @@ interface PageScreenProps {
   title: string;
   intro?: string;
   onBack(): void;
-  /** At the right end of the top bar. */
+  /** Rendered at the right end of the top bar. */
   controls?: ReactNode;
-  /** Stays in reach above the keyboard. */
+  /** Fixed below the scroll view and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** A titled page that scrolls: forms and reading. */
+/** A scrollable screen with a title, for forms and long text. */
 export function PageScreen({
   title,
   intro,
@@ -27,21 +29,29 @@ export function PageScreen({
   footer,
   children,
 }: PageScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { scrollViewProps, contentRef } = useScrollToFocusedInput();
+  // `Footer` pads for the bottom inset, which the keyboard covers.
+  const keyboardOffset = -insets.bottom;
+
   return (
     <Screen>
-      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={keyboardOffset}
+        style={layout.fill}
+      >
         <TopBar onBack={onBack}>{controls}</TopBar>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[layout.column, styles.content]}
-        >
-          <View style={styles.heading}>
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {intro !== undefined && <Text color="textSoft">{intro}</Text>}
+        <ScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+          <View ref={contentRef} style={[layout.column, styles.content]}>
+            <View style={styles.heading}>
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {intro !== undefined && <Text color="textSoft">{intro}</Text>}
+            </View>
+            {children}
           </View>
-          {children}
         </ScrollView>
         <Footer>{footer}</Footer>
       </KeyboardAvoidingView>

@@ -8,7 +8,7 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-const LARGEST_TEXT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
@@ -19,7 +19,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...rest}
       style={[
         typography[variant],
