@@ -1,0 +1,73 @@
+import { CONSENT_VERSION, type Credentials, type Registration } from '@semblante/domain';
+import type { ApiClient } from '../../src/services/api/ApiClient';
+import { createFakeServer } from '../support/fakeApi';
+import { createNodeApi } from '../support/nodeApi';
+import { createNodeFiles, type NodeFiles } from '../support/nodeFiles';
+import {
+  createTestAccount,
+  createUniqueEmail,
+  setUpTestStack,
+  TEST_PASSWORD,
+} from '../support/testServer';
+
+/** An `ApiClient` implementation under test, with the controls that the API does not expose. */
+export interface Backend {
+  api: ApiClient;
+  files: NodeFiles;
+  createAccount(): Promise<Credentials>;
+  getResetCode(email: string): Promise<string>;
+  setModelBehaviour(behaviour: 'succeed' | 'refuse' | 'fail'): void;
+}
+
+export function createRegistration(): Registration {
+  return {
+    email: createUniqueEmail(),
+    password: TEST_PASSWORD,
+    name: 'Helena Prado',
+    profession: 'dermatologist',
+    locale: 'system',
+    lgpdConsentVersion: CONSENT_VERSION,
+  };
+}
+
+export function setUpFakeBackend(): Backend {
+  const server = createFakeServer();
+  const files = createNodeFiles();
+  const { api } = server.createClient(files);
+  return {
+    api,
+    files,
+    async createAccount() {
+      const { practitioner } = await api.register(createRegistration());
+      return { email: practitioner.email, password: TEST_PASSWORD };
+    },
+    getResetCode: async email => server.getResetCode(email)!,
+    setModelBehaviour: server.setModelBehaviour,
+  };
+}
+
+export function setUpRealBackend(): Backend {
+  const stack = setUpTestStack();
+  const files = createNodeFiles();
+  let api: ApiClient;
+  beforeAll(() => {
+    api = createNodeApi(stack, files).api;
+  });
+  return {
+    get api() {
+      return api;
+    },
+    files,
+    async createAccount() {
+      const { email } = await createTestAccount(stack);
+      return { email, password: TEST_PASSWORD };
+    },
+    async getResetCode(email) {
+      const { text } = await stack.inbox.next(email);
+      return text.match(/\d{6,}/)![0];
+    },
+    setModelBehaviour(behaviour) {
+      stack.retoucher.behaviour = behaviour;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@semblante/domain';
+import type { Backend } from './backends';
+import { expectServerError } from './testClient';
+import { createTestSession, type TestSession } from './testSession';
+
+export function defineProjectionTests(backend: Backend) {
+  let session: TestSession;
+  beforeEach(async () => {
+    session = await createTestSession(backend);
+  });
+
+  it('returns a projection whose id is the request id', async () => {
+    const requestId = randomUUID();
+    expect(await session.generateProjection(requestId)).toEqual({
+      id: requestId,
+      status: 'ok',
+      imageUrl: expect.any(String),
+      comparisonUrl: expect.any(String),
+      model: expect.any(String),
+      generative: false,
+      remaining: LIMITS.generationsPerSession - 1,
+    });
+  });
+
+  it('lists the unsaved session with only its frontal photo', async () => {
+    await session.generateProjection();
+    const { items } = await session.api.listSessions(session.patientId, {});
+    expect(items).toMatchObject([{ status: 'projected', captures: [{ angle: 'frontal' }] }]);
+  });
+
+  it('returns the first result for a repeated request id', async () => {
+    const projection = await session.generateProjection();
+    expect(await session.generateProjection(projection.id)).toEqual(projection);
+  });
+
+  it.each([
+    ['refuse', 'generation_refused', 'refused'],
+    ['fail', 'generation_failed', 'failed'],
+  ] as const)('maps model behaviour %s to %s and status %s', async (behaviour, code, status) => {
+    backend.setModelBehaviour(behaviour);
+    await expectServerError(session.generateProjection(), code);
+    expect(await session.api.getSession(session.id)).toMatchObject({ status, errorCode: code });
+  });
+
+  it('returns the first error for a repeated request id', async () => {
+    const requestId = randomUUID();
+    backend.setModelBehaviour('fail');
+    await expectServerError(session.generateProjection(requestId), 'generation_failed');
+    backend.setModelBehaviour('succeed');
+    await expectServerError(session.generateProjection(requestId), 'generation_failed');
+  });
+
+  it('does not count a refused generation toward the limit', async () => {
+    backend.setModelBehaviour('refuse');
+    await expectServerError(session.generateProjection(), 'generation_refused');
+    backend.setModelBehaviour('succeed');
+    const { remaining } = await session.generateProjection();
+    expect(remaining).toBe(LIMITS.generationsPerSession - 1);
+  });
+
+  it('rejects a generation past the limit', async () => {
+    for (let index = 0; index < LIMITS.generationsPerSession; index += 1) {
+      await session.generateProjection();
+    }
+    await expectServerError(session.generateProjection(), 'generation_limit');
+  });
+
+  it('keeps the projection that the save names', async () => {
+    const { remaining, ...projection } = await session.generateProjection();
+    await session.saveWithCaptures({ projectionId: projection.id });
+    expect(await session.api.getSession(session.id)).toMatchObject({ status: 'saved', projection });
+  });
+
+  it('deletes a projection that the save does not name', async () => {
+    const { imageUrl } = await session.generateProjection();
+    await session.saveWithCaptures({ projectionId: null });
+    await expectServerError(session.api.download(imageUrl, 'projection.jpg'), 'not_found');
+  });
+
+  it('rejects a save with an unknown projectionId', async () => {
+    await expectServerError(session.saveWithCaptures({ projectionId: randomUUID() }), 'conflict');
+  });
+
+  it('rejects a generation for a saved session', async () => {
+    await session.saveWithCaptures();
+    await expectServerError(session.generateProjection(), 'session_saved');
+  });
+}
