@@ -1,4 +1,5 @@
 import { toFractions, type DetectedFace, type FaceContours, type Size } from '@semblante/domain';
+import once from 'lodash-es/once';
 import { createFinder } from './finder';
 import { contoursFromMesh, faceFromMesh } from './mesh';
 import { createMeshFitter } from './meshFitter';
@@ -50,15 +51,18 @@ function detectWith(models: Models): Detector['detect'] {
   };
 }
 
-/** Starts loading the models at once. Make one a page. */
+/** The first `detect` call loads the models (17 MB). Create one detector per page. */
 export function createDetector(): Detector {
-  const ready = loadModels().then(detectWith);
-  let lastTurn: Promise<unknown> = Promise.allSettled([ready]);
+  const loadDetectFunction = once(async () => detectWith(await loadModels()));
+  let previousDetection: Promise<unknown> = Promise.resolve();
   return {
-    detect(picture, options) {
-      const turn = lastTurn.then(async () => (await ready)(picture, options));
-      lastTurn = Promise.allSettled([turn]);
-      return turn;
+    detect(image, options) {
+      const detection = previousDetection.then(async () => {
+        const detectFaces = await loadDetectFunction();
+        return detectFaces(image, options);
+      });
+      previousDetection = Promise.allSettled([detection]);
+      return detection;
     },
   };
 }

@@ -70,17 +70,18 @@ async function run<Results>(
 export async function loadModels(): Promise<Models> {
   await Promise.all([finderScript, meshScript].map(runScript));
 
-  // One after the other: their loaders share a global, and abort when they overlap.
-  const finder = new window.FaceDetection({ locateFile });
-  finder.setOptions({ model: 'short', minDetectionConfidence: 0.5, ...ON_CPU });
-  await finder.initialize();
-  const mesh = new window.FaceMesh({ locateFile });
-  mesh.setOptions({ maxNumFaces: 1, ...ON_CPU });
-  await mesh.initialize();
+  // Initialized sequentially, because the two WASM loaders share a global and abort if concurrent.
+  const faceDetection = new window.FaceDetection({ locateFile });
+  faceDetection.setOptions({ model: 'short', minDetectionConfidence: 0.5, ...ON_CPU });
+  await faceDetection.initialize();
+  const faceMesh = new window.FaceMesh({ locateFile });
+  // Without `refineLandmarks`, full lips are undersized or detected as an open mouth.
+  faceMesh.setOptions({ maxNumFaces: 1, refineLandmarks: true, ...ON_CPU });
+  await faceMesh.initialize();
 
   return {
-    findFaces: async image => (await run(finder, image))?.detections ?? [],
-    fitMesh: async image => (await run(mesh, image))?.multiFaceLandmarks[0] ?? null,
-    forgetLastFace: () => mesh.reset(),
+    findFaces: async image => (await run(faceDetection, image))?.detections ?? [],
+    fitMesh: async image => (await run(faceMesh, image))?.multiFaceLandmarks[0] ?? null,
+    forgetLastFace: () => faceMesh.reset(),
   };
 }
