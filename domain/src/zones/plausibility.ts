@@ -1,4 +1,4 @@
-import { centerOf, containsPoint, type FaceContours } from '../face';
+import { centerOf, distanceToPolygon, type FaceContours } from '../face';
 import { leftHalf, rightHalf, type HalfFace } from './faceSpace';
 
 const isWithin = (value: number, min: number, max: number): boolean => value >= min && value <= max;
@@ -22,12 +22,16 @@ function hasHumanProportions(half: HalfFace): boolean {
   );
 }
 
-/** Whether contours, given in the face's own space, can be those of a face seen from the front. */
+/** In pupil distances. The far brow of a slightly turned face can extend past the oval. */
+const MAX_DISTANCE_OUTSIDE_OVAL = 0.1;
+
+/** Returns whether `face`, in face space, has the geometry of a frontal human face. */
 export function isPlausibleFace(face: FaceContours): boolean {
   const { oval, ...features } = face;
+  const featurePoints = Object.values(features).flat();
   return (
     [leftHalf(face), rightHalf(face)].every(hasHumanProportions) &&
-    Object.values(features).every(points => points.every(point => containsPoint(oval, point)))
+    featurePoints.every(point => distanceToPolygon(oval, point) <= MAX_DISTANCE_OUTSIDE_OVAL)
   );
 }
 

@@ -4,7 +4,7 @@ import { faceSpaceOf, leftHalf, mirrored, rightHalf } from './faceSpace';
 import { lipCorners } from './lips';
 import { withMargin, withRoundCorners } from './outline';
 import { isMostlyInPhoto, isPlausibleFace } from './plausibility';
-import { halfTemplate } from './template';
+import { computeRegionVertices } from './template';
 
 /** Each zone's outline, in fractions of the frontal photo. */
 export type ZonePolygons = Record<ZoneCode, Point[]>;
@@ -13,8 +13,8 @@ export const MOST_POLYGON_POINTS = 128;
 
 /** In the order of `ZONE_CODES`. */
 function cornersOfZones(face: FaceContours): Point[][] {
-  const left = halfTemplate(leftHalf(face));
-  const right = halfTemplate(rightHalf(face));
+  const left = computeRegionVertices(leftHalf(face));
+  const right = computeRegionVertices(rightHalf(face));
   return ZONE_CODES.map(code => {
     const { region, side } = ZONES[code];
     if (region === 'lips') return lipCorners(face);

@@ -2,126 +2,154 @@ import type { Region } from '../catalog';
 import { between, type Point } from '../face';
 import type { HalfFace } from './faceSpace';
 
-const moved = ({ x, y }: Point, outward: number, down: number): Point => ({
-  x: x + outward,
-  y: y + down,
+/** In pupil distances. */
+const MIN_TEMPLE_WIDTH = 0.1;
+
+const offsetPoint = ({ x, y }: Point, deltaX: number, deltaY: number): Point => ({
+  x: x + deltaX,
+  y: y + deltaY,
 });
 
 /**
- * The corners of each region on one side of the face; for a centre region, those of its half, from
- * top to bottom. Neighbours share their corners like tiles, so they do not overlap. Distances are
- * in pupil distances. Corners near the face's edge are shares of the way to it, so that they close
- * up on a narrow or slightly turned face.
+ * Returns each region's vertices on one side of the face. A center region gets the vertices of its
+ * half, from top to bottom. Adjacent regions share vertices, so they do not overlap. Offsets are in
+ * pupil distances, with x lateral and y downward. Vertices near `oval` are interpolated toward it,
+ * so that they stay inside a narrow or slightly turned face.
  */
-export function halfTemplate(half: HalfFace): Record<Exclude<Region, 'lips'>, Point[]> {
+export function computeRegionVertices(
+  halfFace: HalfFace,
+): Record<Exclude<Region, 'lips'>, Point[]> {
   const { oval, browTop, browBottom, eye, noseRoot, noseWing, noseBase, mouthCorner, underLip } =
-    half;
+    halfFace;
 
-  const overBrowHead = moved(browTop[4], 0.02, -0.13);
-  const overBrowPeak = moved(browTop[2], -0.02, -0.11);
-  const crestFoot = moved(browTop[1], 0, -0.09);
-  // The oval stops short of the hairline.
-  const crestTop = moved(between(oval[2], oval[3], 0.8), 0, -0.09);
-  const browTail = between(browTop[0], between(oval[5], oval[6]), 0.3);
-  const underBrowTail = between(browBottom[0], oval[7], 0.15);
+  const aboveBrowHead = offsetPoint(browTop[4], 0.02, -0.13);
+  const aboveBrowPeak = offsetPoint(browTop[2], -0.04, -0.1);
+  const temporalCrestBottom = offsetPoint(between(browTop[2], browTop[1], 0.75), 0, -0.08);
+  // The top of `oval` is below the hairline.
+  const temporalCrestTop = offsetPoint(between(oval[2], oval[3], 0.7), 0, -0.11);
+  // On the far side of a slightly turned face, the brow can reach `oval`.
+  const templeWidth = between(oval[5], oval[6]).x - browTop[0].x;
+  const templeOffset = Math.max(0, MIN_TEMPLE_WIDTH - templeWidth);
+  const templeTop = offsetPoint(oval[4], templeOffset - 0.01, -0.1);
+  const templeMiddle = offsetPoint(oval[5], templeOffset, 0);
+  const templeBottom = offsetPoint(oval[6], templeOffset, 0);
+  const browTail = between(browTop[0], between(templeMiddle, templeBottom), 0.3);
+  const belowBrowTail = between(browBottom[0], oval[7], 0.15);
 
-  const underEyeCorner = moved(eye[0], 0.04, 0.08);
-  const rimOuter = between(moved(eye[0], 0, 0.22), oval[8], 0.15);
-  const rimLow = moved(eye[12], 0.06, 0.3);
-  const rimInner = moved(eye[8], 0.05, 0.33);
-  const archTop = between(oval[7], oval[8], 0.4);
-  const archFoot = between(oval[8], oval[9], 0.75);
+  const belowCanthus = offsetPoint(eye[0], 0.04, 0.08);
+  const orbitalRimOuter = between(offsetPoint(eye[0], 0, 0.22), oval[8], 0.15);
+  const orbitalRimBottom = offsetPoint(eye[12], 0.06, 0.3);
+  const orbitalRimInner = offsetPoint(eye[8], 0.05, 0.33);
+  const zygomaTop = between(oval[7], oval[8], 0.4);
+  const zygomaBottom = between(oval[8], oval[9], 0.75);
 
-  const noseTop = moved(noseRoot, 0.11, 0.03);
-  const overWing = moved(noseWing, 0.04, -0.19);
-  const wingEdge = moved(noseWing, 0.08, -0.02);
+  const noseTop = offsetPoint(noseRoot, 0.11, 0.03);
+  const aboveAla = offsetPoint(noseWing, 0.04, -0.19);
+  const alaEdge = offsetPoint(noseWing, 0.08, -0.02);
 
   const foldMiddle = between(noseWing, mouthCorner);
-  const foldTop = moved(noseWing, 0.16, -0.14);
-  const foldBow = between(moved(foldMiddle, 0.17, -0.15), oval[10], 0.19);
-  const foldEnd = between(moved(mouthCorner, 0.1, 0.02), oval[11], 0.33);
-  const besideMouth = moved(mouthCorner, 0.05, 0.02);
+  const foldTop = offsetPoint(noseWing, 0.16, -0.14);
+  const foldOuter = between(offsetPoint(foldMiddle, 0.17, -0.15), oval[10], 0.19);
+  const foldBottom = between(offsetPoint(mouthCorner, 0.1, 0.02), oval[11], 0.33);
+  const besideMouth = offsetPoint(mouthCorner, 0.05, 0.02);
 
-  const cheekOuter = moved(between(archFoot, foldBow, 0.3), 0, 0.05);
-  const cheekLow = moved(between(archFoot, foldBow, 0.65), 0, 0.05);
+  const cheekOuter = offsetPoint(between(zygomaBottom, foldOuter, 0.3), 0, 0.05);
+  const cheekBottom = offsetPoint(between(zygomaBottom, foldOuter, 0.65), 0, 0.05);
 
   const jawAngle = between(oval[11], oval[12], 0.25);
-  const masseterFoot = between(jawAngle, foldEnd, 0.56);
-  const masseterFront = between(between(cheekOuter, masseterFoot), oval[10], 0.08);
+  const masseterBottom = between(jawAngle, foldBottom, 0.56);
+  const masseterFront = between(between(cheekOuter, masseterBottom), oval[10], 0.08);
   const jowl = between(oval[13], mouthCorner, 0.33);
-  const underMarionette = between(oval[14], mouthCorner, 0.3);
-  const beforeJowl = between(oval[15], noseBase, 0.16);
+  const marionetteBottom = between(oval[14], mouthCorner, 0.3);
+  const prejowl = between(oval[15], noseBase, 0.16);
   const chinSide = between(oval[15], oval[16], 0.3);
 
   return {
     forehead: [
-      moved(oval[1], 0, -0.11),
-      moved(oval[2], 0, -0.1),
-      crestTop,
-      crestFoot,
-      overBrowPeak,
-      overBrowHead,
+      offsetPoint(oval[1], 0, -0.11),
+      offsetPoint(oval[2], 0, -0.1),
+      temporalCrestTop,
+      temporalCrestBottom,
+      aboveBrowPeak,
+      aboveBrowHead,
     ],
-    glabella: [overBrowHead, moved(browBottom[4], -0.01, 0), noseTop],
-    temple: [crestTop, oval[4], oval[5], oval[6], browTail, crestFoot],
-    brow: [
-      overBrowPeak,
-      crestFoot,
+    glabella: [aboveBrowHead, offsetPoint(browBottom[4], -0.01, 0), noseTop],
+    temple: [
+      temporalCrestTop,
+      templeTop,
+      templeMiddle,
+      templeBottom,
       browTail,
-      underBrowTail,
-      moved(browBottom[1], 0, 0.04),
-      moved(browBottom[2], -0.01, 0.04),
+      temporalCrestBottom,
+    ],
+    brow: [
+      aboveBrowPeak,
+      temporalCrestBottom,
+      browTail,
+      belowBrowTail,
+      offsetPoint(browBottom[1], 0, 0.04),
+      offsetPoint(browBottom[2], -0.02, 0.04),
     ],
     crowsFeet: [
-      moved(eye[0], 0.05, -0.04),
-      underBrowTail,
+      offsetPoint(eye[0], 0.05, -0.04),
+      belowBrowTail,
       browTail,
-      oval[6],
+      templeBottom,
       oval[7],
-      archTop,
-      rimOuter,
-      underEyeCorner,
+      zygomaTop,
+      orbitalRimOuter,
+      belowCanthus,
     ],
     tearTrough: [
-      moved(eye[8], -0.07, 0.03),
-      moved(eye[10], 0, 0.08),
-      moved(eye[12], 0.02, 0.09),
-      underEyeCorner,
-      rimOuter,
-      rimLow,
-      rimInner,
-      moved(eye[8], -0.03, 0.2),
+      offsetPoint(eye[8], -0.07, 0.03),
+      offsetPoint(eye[10], 0, 0.08),
+      offsetPoint(eye[12], 0.02, 0.09),
+      belowCanthus,
+      orbitalRimOuter,
+      orbitalRimBottom,
+      orbitalRimInner,
+      offsetPoint(eye[8], -0.03, 0.2),
     ],
     nose: [
       noseTop,
-      moved(between(noseTop, overWing), -0.05, 0),
-      overWing,
-      wingEdge,
-      moved(noseWing, -0.03, 0.02),
-      moved(noseBase, 0.05, 0.03),
+      offsetPoint(between(noseTop, aboveAla), -0.05, 0),
+      aboveAla,
+      alaEdge,
+      offsetPoint(noseWing, -0.03, 0.02),
+      offsetPoint(noseBase, 0.05, 0.03),
     ],
-    malar: [rimInner, rimLow, rimOuter, archTop, archFoot, cheekOuter, cheekLow, foldBow, foldTop],
-    submalar: [foldBow, cheekLow, cheekOuter, masseterFront, masseterFoot, foldEnd],
-    nasolabial: [
-      between(overWing, wingEdge, 0.3),
+    malar: [
+      orbitalRimInner,
+      orbitalRimBottom,
+      orbitalRimOuter,
+      zygomaTop,
+      zygomaBottom,
+      cheekOuter,
+      cheekBottom,
+      foldOuter,
       foldTop,
-      foldBow,
-      foldEnd,
+    ],
+    submalar: [foldOuter, cheekBottom, cheekOuter, masseterFront, masseterBottom, foldBottom],
+    nasolabial: [
+      between(aboveAla, alaEdge, 0.3),
+      foldTop,
+      foldOuter,
+      foldBottom,
       besideMouth,
-      moved(foldMiddle, 0.06, 0),
-      wingEdge,
+      offsetPoint(foldMiddle, 0.06, 0),
+      alaEdge,
     ],
     marionette: [
       besideMouth,
-      foldEnd,
+      foldBottom,
       jowl,
-      underMarionette,
-      beforeJowl,
-      moved(between(besideMouth, beforeJowl), -0.03, 0),
+      marionetteBottom,
+      prejowl,
+      offsetPoint(between(besideMouth, prejowl), -0.03, 0),
     ],
     chin: [
-      moved(between(underLip, oval[18], 0.2), 0.2, 0),
-      beforeJowl,
+      offsetPoint(between(underLip, oval[18], 0.2), 0.2, 0),
+      prejowl,
       chinSide,
       oval[16],
       oval[17],
@@ -130,19 +158,27 @@ export function halfTemplate(half: HalfFace): Record<Exclude<Region, 'lips'>, Po
       jawAngle,
       ...oval.slice(12, 15),
       chinSide,
-      beforeJowl,
-      underMarionette,
+      prejowl,
+      marionetteBottom,
       jowl,
-      masseterFoot,
+      masseterBottom,
     ],
-    masseter: [cheekOuter, archFoot, oval[10], oval[11], jawAngle, masseterFoot, masseterFront],
+    masseter: [
+      cheekOuter,
+      zygomaBottom,
+      oval[10],
+      oval[11],
+      jawAngle,
+      masseterBottom,
+      masseterFront,
+    ],
     submental: [
       oval[17],
       oval[16],
       chinSide,
       oval[14],
-      moved(oval[15], 0, 0.18),
-      moved(oval[17], 0.02, 0.22),
+      offsetPoint(oval[15], 0, 0.18),
+      offsetPoint(oval[17], 0.02, 0.22),
     ],
   };
 }
