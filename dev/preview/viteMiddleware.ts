@@ -17,6 +17,9 @@ const ALLOWED_PATHS = [
   'node_modules',
 ];
 
+// The workspace symlinks in node_modules would expose every file under server/.
+const DENIED_GLOBS = ['**/node_modules/@semblante/**', '.env', '.env.*', '*.{pem,key}'];
+
 /** Compiles the app on demand. Hot module replacement uses the TLS port of `server`. */
 export async function createViteMiddleware(server: Server): Promise<RequestHandler> {
   const { createServer } = await import('vite');
@@ -30,7 +33,10 @@ export async function createViteMiddleware(server: Server): Promise<RequestHandl
       cors: false,
       // The certificate's subject alternative names already restrict the host names.
       allowedHosts: true,
-      fs: { allow: ALLOWED_PATHS.map(allowedPath => path.join(CHECKOUT, allowedPath)) },
+      fs: {
+        allow: ALLOWED_PATHS.map(allowedPath => path.join(CHECKOUT, allowedPath)),
+        deny: DENIED_GLOBS,
+      },
     },
   });
   server.once('close', () => void vite.close());
