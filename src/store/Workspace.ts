@@ -20,16 +20,17 @@ export interface Journal {
   close(): Promise<void>;
 }
 
-export interface Album {
-  /** Spares a session's files that no record names yet, until they are released. */
-  hold(files: string[]): Promise<void>;
-  /** Removes those of the files that no record has come to name. */
-  release(files: string[]): Promise<void>;
-  has(file: string): boolean;
-  /** Downloads the picture, unless the device has it. */
-  fetch(picture: Picture): Promise<void>;
-  /** Removes every picture that no record names. */
-  sweep(): void;
+export interface ImageCache {
+  /** Protects `paths` from deletion until `releasePaths`, although no record references them. */
+  reservePaths(paths: string[]): Promise<void>;
+  /** Ends the reservation, and deletes those of `paths` that no record references. */
+  releasePaths(paths: string[]): Promise<void>;
+  /** Whether `fetchImage` has found or downloaded `path` during this launch. */
+  hasImage(path: string): boolean;
+  /** Downloads `image.url` unless `image.file` exists. */
+  fetchImage(image: Picture): Promise<void>;
+  /** Deletes every image that no record references. */
+  deleteOrphans(): void;
 }
 
 export interface Feed {
@@ -58,7 +59,7 @@ export interface Scope {
 }
 
 export interface Workspace extends Scope {
-  album: Album;
+  imageCache: ImageCache;
   feed: Feed;
   outbox: Outbox;
   /** The generations in flight, by request id. */

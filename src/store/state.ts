@@ -6,6 +6,7 @@ import { patientsSlice } from './patients/slice';
 import { queueSlice } from './queue/slice';
 import { sessionsSlice } from './sessions/slice';
 import { settingsSlice } from './settings/slice';
+import { unreadRecordsSlice } from './storage/unreadRecords';
 import { syncSlice } from './sync/slice';
 
 const slices = combineSlices(
@@ -17,6 +18,7 @@ const slices = combineSlices(
   sessionsSlice,
   settingsSlice,
   syncSlice,
+  unreadRecordsSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;

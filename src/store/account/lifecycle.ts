@@ -3,7 +3,7 @@ import type { StoredTokens } from '../../services/tokens/TokenVault';
 import type { SignOutCause } from '../../types/failure';
 import { resumeGenerations } from '../drafts/generate';
 import { reportUnexpected } from '../failures';
-import { createAlbum } from '../pictures/album';
+import { createImageCache } from '../pictures/imageCache';
 import { createOutbox } from '../queue/outbox';
 import { openJournal } from '../storage/journal';
 import { restoreAccount } from '../storage/restore';
@@ -59,18 +59,18 @@ const openScope =
     return { accountId: practitionerId, services, api, journal, freshness: trackFreshness() };
   };
 
-/** Shows what the device holds of an account, then starts to sync it. */
+/** Restores the stored state of `tokens.practitionerId`, then starts syncing it. */
 export const openWorkspace =
   (tokens: StoredTokens, practitioner?: Practitioner): Thunk<Promise<void>> =>
   async (dispatch, _getState, extra) => {
     const scope = dispatch(openScope(tokens));
-    const unreadDraftIds = await restoreAccount(scope);
+    await restoreAccount(scope);
     if (practitioner) await scope.journal.absorb(receivePractitioner(scope, practitioner));
 
     const feed = createFeed(scope);
     const workspace: Workspace = {
       ...scope,
-      album: createAlbum(scope, unreadDraftIds),
+      imageCache: createImageCache(scope),
       feed,
       outbox: createOutbox(scope, feed),
       generations: new Map(),
@@ -80,6 +80,6 @@ export const openWorkspace =
 
     void feed.pull();
     workspace.outbox.sendAll();
-    workspace.album.sweep();
+    workspace.imageCache.deleteOrphans();
     resumeGenerations(workspace);
   };

@@ -1,7 +1,7 @@
 import type { Practitioner } from '@semblante/domain';
 import isEqual from 'lodash-es/isEqual';
 import type { Plan } from '../plan';
-import { enqueue } from '../queue/plans';
+import { enqueueChange } from '../queue/plans';
 import { ACCOUNT_LANE } from '../queue/slice';
 import { selectLanguage, selectLocale } from '../settings/slice';
 import type { Scope } from '../Workspace';
@@ -11,7 +11,7 @@ import { putPractitioner } from './slice';
 export const receivePractitioner =
   ({ freshness }: Scope, practitioner: Practitioner): Plan =>
   ({ account }) => {
-    freshness.learnt(practitioner.id);
+    freshness.markUpdated(practitioner.id);
     return isEqual(practitioner, account.practitioner) ? [] : putPractitioner(practitioner);
   };
 
@@ -22,5 +22,5 @@ export const tellLanguage =
     const told = selectPractitioner(state);
     const fields = { locale: selectLocale(state), language: selectLanguage(state) };
     if (!told || (told.locale === fields.locale && told.language === fields.language)) return [];
-    return enqueue(scope, ACCOUNT_LANE, { kind: 'updateAccount', fields });
+    return enqueueChange(scope, ACCOUNT_LANE, { kind: 'updateAccount', fields });
   };

@@ -11,7 +11,7 @@ import {
 import noop from 'lodash-es/noop';
 import { ApiError, failureCodeOf } from '../../services/api/ApiError';
 import { checked, reportUnexpected, storageFailed } from '../failures';
-import { enqueue } from '../queue/plans';
+import { enqueueChange } from '../queue/plans';
 import { ACCOUNT_LANE } from '../queue/slice';
 import { selectLanguage, selectLocale } from '../settings/slice';
 import { restoreChoices, storeChoices } from '../settings/thunks';
@@ -89,7 +89,7 @@ export const updateProfile = workspaceThunk(async (workspace, changes: Partial<P
   const fields = checked(profileSchema.partial(), changes);
   if (Object.keys(fields).length === 0) return;
   await workspace.journal.commit(
-    enqueue(workspace, ACCOUNT_LANE, { kind: 'updateAccount', fields }),
+    enqueueChange(workspace, ACCOUNT_LANE, { kind: 'updateAccount', fields }),
   );
 });
 

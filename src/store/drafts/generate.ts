@@ -61,7 +61,7 @@ function withResult(draft: Draft, basis: string, result: GeneratedProjection): D
 }
 
 async function request(workspace: Workspace, asked: Draft, id: string): Promise<void> {
-  const { accountId, album, api, journal, outbox } = workspace;
+  const { accountId, imageCache, api, journal, outbox } = workspace;
   const { id: sessionId, patientId, selections } = asked;
   await journal.commit(retryCreation(workspace, patientId));
   await outbox.sendPatient(patientId);
@@ -75,12 +75,12 @@ async function request(workspace: Workspace, asked: Draft, id: string): Promise<
 
   const pictures = Object.values(projectionPictures(accountId, sessionId, result));
   const paths = pictures.map(({ file }) => file);
-  await album.hold(paths);
+  await imageCache.reservePaths(paths);
   try {
-    await Promise.all(pictures.map(album.fetch));
+    await Promise.all(pictures.map(imageCache.fetchImage));
     await journal.absorb(amend(sessionId, draft => withResult(draft, basisOf(asked), result)));
   } finally {
-    await album.release(paths);
+    await imageCache.releasePaths(paths);
   }
 }
 

@@ -3,7 +3,7 @@ import { ApiError } from '../../services/api/ApiError';
 import type { Shot } from '../../types/session';
 import { requireConsent, requirePatient, retryCreation } from '../patients/plans';
 import { shotFiles } from '../pictures/paths';
-import { enqueue } from '../queue/plans';
+import { enqueueChange } from '../queue/plans';
 import { latestOf } from '../sessions/selectors';
 import { rowsOfPatient } from '../table';
 import { workspaceThunk } from '../thunk';
@@ -23,11 +23,11 @@ export const startSession = workspaceThunk(async ({ journal, services }, patient
 });
 
 export const reserveShot = workspaceThunk(async (workspace, sessionId: string) => {
-  const { accountId, album, journal, services } = workspace;
+  const { accountId, imageCache, journal, services } = workspace;
   requireConsent(journal.state(), requireEditable(journal.state(), sessionId).patientId);
   const id = services.newId();
   const files = shotFiles(accountId, sessionId, id);
-  await album.hold(Object.values(files));
+  await imageCache.reservePaths(Object.values(files));
   return { id, files };
 });
 
@@ -41,12 +41,12 @@ export const keepShot = workspaceThunk(async (workspace, sessionId: string, shot
     requireConsent(state, draft.patientId);
     return putDrafts([withShot(draft, kept)]);
   });
-  await workspace.album.release(Object.values(files));
+  await workspace.imageCache.releasePaths(Object.values(files));
 });
 
 export const discardShot = workspaceThunk(
-  ({ accountId, album }, sessionId: string, shotId: string) =>
-    album.release(Object.values(shotFiles(accountId, sessionId, shotId))),
+  ({ accountId, imageCache }, sessionId: string, shotId: string) =>
+    imageCache.releasePaths(Object.values(shotFiles(accountId, sessionId, shotId))),
 );
 
 export const toggleSessionChoice = workspaceThunk(
@@ -71,7 +71,7 @@ export const saveSession = workspaceThunk((workspace, sessionId: string) =>
     return [
       putDrafts([{ ...withoutRequest(draft), sent: true }]),
       retryCreation(workspace, patientId),
-      enqueue(workspace, patientId, { kind: 'saveSession', sessionId, lastSessionAt }),
+      enqueueChange(workspace, patientId, { kind: 'saveSession', sessionId, lastSessionAt }),
     ];
   }),
 );

@@ -4,9 +4,12 @@ import { dropDrafts } from '../drafts/slice';
 import { isMissing, isRefusal } from '../failures';
 import type { Plan } from '../plan';
 import { cancelUploadsWithoutConsent, giveUp, isDeletion } from '../queue/plans';
+import { selectQueued } from '../queue/selectors';
 import { ACCOUNT_LANE, dropChanges } from '../queue/slice';
 import { dropSessions } from '../sessions/slice';
-import type { IsFresh } from '../sync/freshness';
+import type { RootState } from '../state';
+import { dropUnreadRecords, selectHasUnreadChange } from '../storage/unreadRecords';
+import type { AcceptRecord } from '../sync/freshness';
 import { idsOf, rowsOf, type Table } from '../table';
 import type { Scope } from '../Workspace';
 import { selectIsUnsent } from './selectors';
@@ -36,9 +39,9 @@ const keep =
 
 /** Takes in the rows of a list. They carry no version, so only fresh ones count. */
 export const receiveRows =
-  (rows: PatientRow[], isFresh: IsFresh): Plan =>
+  (rows: PatientRow[], acceptRecord: AcceptRecord): Plan =>
   ({ patients }) =>
-    keep(rows.filter(({ id }) => isFresh(id)).map(row => recordOf(row, patients[row.id])));
+    keep(rows.filter(({ id }) => acceptRecord(id)).map(row => recordOf(row, patients[row.id])));
 
 /** Takes in whole records, unless a later version or the deletion is known already. */
 export const receivePatients =
@@ -48,7 +51,7 @@ export const receivePatients =
       ({ id, updatedAt }) =>
         !freshness.isDeleted(id) && updatedAt >= (patients[id]?.updatedAt ?? ''),
     );
-    idsOf(latest).forEach(freshness.learnt);
+    idsOf(latest).forEach(freshness.markUpdated);
     return keep(
       latest.map(({ sex, phone, notes, updatedAt, ...row }) => ({
         ...recordOf(row, patients[row.id]),
@@ -58,36 +61,50 @@ export const receivePatients =
     );
   };
 
-function theirs<Row extends { patientId: string }>(table: Table<Row>, ids: string[]): Row[] {
+function filterByPatientIds<Row extends { patientId: string }>(
+  table: Table<Row>,
+  ids: string[],
+): Row[] {
   const patientIds = new Set(ids);
   return rowsOf(table).filter(({ patientId }) => patientIds.has(patientId));
 }
 
-/** Removes the sessions, drafts and queued changes of patients, and so their pictures. */
-export const dropBelongings =
-  (ids: string[]): Plan =>
-  ({ sessions, drafts, queue }) => [
-    dropSessions(idsOf(theirs(sessions, ids))),
-    dropDrafts(idsOf(theirs(drafts, ids))),
-    dropChanges(idsOf(theirs(queue, ids))),
+/** Removes the sessions, drafts and queued changes of `patientIds`, which deletes their images. */
+export const dropDependentRecords =
+  (patientIds: string[]): Plan =>
+  ({ sessions, drafts, queue, unreadRecords }) => [
+    dropSessions(idsOf(filterByPatientIds(sessions, patientIds))),
+    dropDrafts(idsOf(filterByPatientIds(drafts, patientIds))),
+    dropChanges(idsOf(filterByPatientIds(queue, patientIds))),
+    dropUnreadRecords(idsOf(filterByPatientIds(unreadRecords, patientIds))),
   ];
 
 /** The server no longer has these patients. */
 export const forgetPatients =
   ({ freshness }: Scope, ids: string[]): Plan =>
   ({ queue }) => {
-    ids.forEach(freshness.deleted);
-    const thwarted = theirs(queue, ids).filter(change => !isDeletion(change));
-    return [giveUp(thwarted, 'gone'), dropBelongings(ids), dropPatients(ids)];
+    ids.forEach(freshness.markDeleted);
+    const thwarted = filterByPatientIds(queue, ids).filter(change => !isDeletion(change));
+    return [giveUp(thwarted, 'gone'), dropDependentRecords(ids), dropPatients(ids)];
   };
 
-/** Asks the server how a patient stands, and gives what that means for the device. */
-export async function lookUpPatient(scope: Scope, id: string): Promise<Plan> {
-  if (id === ACCOUNT_LANE || selectIsUnsent(scope.journal.state(), id)) return [];
+/** Whether a 404 for `patientId` may mean that the create request has not arrived yet. */
+function isCreatePossiblyPending(state: RootState, patientId: string): boolean {
+  // A queued delete replaces the queued create, whose request may still be in flight.
+  const hasQueuedDelete = selectQueued(state, patientId, 'deletePatient').length > 0;
+  return (
+    hasQueuedDelete || selectIsUnsent(state, patientId) || selectHasUnreadChange(state, patientId)
+  );
+}
+
+/** Fetches `patientId`. Returns the plan that caches the response, or removes the patient on 404. */
+export async function lookUpPatient(scope: Scope, patientId: string): Promise<Plan> {
+  if (patientId === ACCOUNT_LANE) return [];
+  if (isCreatePossiblyPending(scope.journal.state(), patientId)) return [];
   try {
-    return receivePatients(scope, [await scope.api.getPatient(id)]);
+    return receivePatients(scope, [await scope.api.getPatient(patientId)]);
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    return isMissing(error) ? forgetPatients(scope, [id]) : [];
+    return isMissing(error) ? forgetPatients(scope, [patientId]) : [];
   }
 }

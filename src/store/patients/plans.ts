@@ -2,7 +2,7 @@ import type { PatientChanges } from '@semblante/domain';
 import { ApiError } from '../../services/api/ApiError';
 import type { PatientView } from '../../types/patient';
 import type { Plan } from '../plan';
-import { enqueue } from '../queue/plans';
+import { enqueueChange } from '../queue/plans';
 import { selectQueued } from '../queue/selectors';
 import type { RootState } from '../state';
 import type { Scope } from '../Workspace';
@@ -27,5 +27,5 @@ export const retryCreation =
     if (selectQueued(state, id, 'createPatient').length > 0) return [];
     const { name, birthDate, imageConsentAt, details } = refused;
     const fields = { name, birthDate, imageConsentAt, ...details, ...corrections };
-    return enqueue(scope, id, { kind: 'createPatient', fields });
+    return enqueueChange(scope, id, { kind: 'createPatient', fields });
   };

@@ -36,13 +36,16 @@ function edited(patient: PatientRecord, changes: PatientChanges): PatientRecord 
   };
 }
 
-// Memoised by record and change, as is `viewOf`, so that an edit redraws one row and folds one name.
-const withChange = weakMapMemoize(
+// Memoized on `patient` and `change`, so that an edit re-renders one row and normalizes one name.
+const applyChange = weakMapMemoize(
   (patient: PatientRecord | null, change: Change): PatientRecord | null => {
     switch (change.kind) {
-      case 'createPatient':
-        if (patient && !patient.localOnly) return patient;
-        return edited(blankPatient(change.patientId), change.fields);
+      case 'createPatient': {
+        const createdPatient = edited(blankPatient(change.patientId), change.fields);
+        if (!patient || patient.localOnly) return createdPatient;
+        // A list row, which has no details, can arrive before the response to the create.
+        return { ...patient, details: patient.details ?? createdPatient.details };
+      }
       case 'updatePatient':
         return patient && edited(patient, change.fields);
       case 'saveSession':
@@ -55,7 +58,7 @@ const withChange = weakMapMemoize(
 );
 
 const withLane = (patient: PatientRecord | undefined, lane: Change[]): PatientRecord | null =>
-  lane.reduce((record, change) => withChange(record, change), patient ?? null);
+  lane.reduce((record, change) => applyChange(record, change), patient ?? null);
 
 const viewOf = weakMapMemoize((patient: PatientRecord, waiting: boolean): PatientView => {
   const { nameNormalized, updatedAt, localOnly, ...shown } = patient;

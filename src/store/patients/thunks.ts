@@ -7,17 +7,17 @@ import {
 } from '@semblante/domain';
 import { checked } from '../failures';
 import { dropNotices } from '../notices/slice';
-import { cancelUploadsWithoutConsent, enqueue } from '../queue/plans';
+import { cancelUploadsWithoutConsent, enqueueChange } from '../queue/plans';
 import { readyToAsk } from '../sync/ask';
 import { idsOf, rowsOfPatient } from '../table';
 import { workspaceThunk } from '../thunk';
-import { dropBelongings, lookUpPatient, receiveRows } from './cache';
+import { dropDependentRecords, lookUpPatient, receiveRows } from './cache';
 import { requirePatient, retryCreation } from './plans';
 
 export const createPatient = workspaceThunk(async (workspace, input: PatientFields) => {
   const id = workspace.services.newId();
   const fields = checked(patientFieldsSchema, input);
-  await workspace.journal.commit(enqueue(workspace, id, { kind: 'createPatient', fields }));
+  await workspace.journal.commit(enqueueChange(workspace, id, { kind: 'createPatient', fields }));
   return id;
 });
 
@@ -29,7 +29,7 @@ export const updatePatient = workspaceThunk(
       if (Object.keys(fields).length === 0) return [];
       return [
         retryCreation(workspace, id, fields),
-        enqueue(workspace, id, { kind: 'updatePatient', fields }),
+        enqueueChange(workspace, id, { kind: 'updatePatient', fields }),
         cancelUploadsWithoutConsent,
       ];
     });
@@ -39,23 +39,25 @@ export const updatePatient = workspaceThunk(
 // The deletion is sent even if the creation never seemed to be: its reply may have been lost.
 export const removePatient = workspaceThunk((workspace, id: string) =>
   workspace.journal.commit(({ notices }) => [
-    dropBelongings([id]),
+    dropDependentRecords([id]),
     dropNotices(idsOf(rowsOfPatient(notices, id))),
-    enqueue(workspace, id, { kind: 'deletePatient' }),
+    enqueueChange(workspace, id, { kind: 'deletePatient' }),
   ]),
 );
 
 /** Brings a page of the server's matches into the cache, and gives the next page's cursor. */
 export const fetchPatientPage = workspaceThunk(async (workspace, q: string, cursor?: string) => {
-  const isFresh = await readyToAsk(workspace);
+  const acceptRecord = await readyToAsk(workspace);
   const { items, next } = await workspace.api.listPatients({ q, cursor, limit: PAGE_SIZE });
-  await workspace.journal.absorb(receiveRows(items, isFresh));
+  await workspace.journal.absorb(receiveRows(items, acceptRecord));
   return next;
 });
 
 export const fetchSuggestions = workspaceThunk(async (workspace, text: string) => {
-  const isFresh = await readyToAsk(workspace);
-  await workspace.journal.absorb(receiveRows(await workspace.api.suggestPatients(text), isFresh));
+  const acceptRecord = await readyToAsk(workspace);
+  await workspace.journal.absorb(
+    receiveRows(await workspace.api.suggestPatients(text), acceptRecord),
+  );
 });
 
 export const fetchPatient = workspaceThunk(async (workspace, id: string) => {

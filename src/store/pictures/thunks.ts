@@ -9,13 +9,15 @@ import { sessionIdOf } from './paths';
 export const hasPicture =
   (file: string): Thunk<boolean> =>
   (_dispatch, _getState, { workspace }) =>
-    workspace?.album.has(file) ?? false;
+    workspace?.imageCache.hasImage(file) ?? false;
 
-export const fetchPicture = workspaceThunk(({ album }, picture: Picture) => album.fetch(picture));
+export const fetchPicture = workspaceThunk(({ imageCache }, picture: Picture) =>
+  imageCache.fetchImage(picture),
+);
 
 /** Gives the file of a picture that is about to leave the app, which takes the patient's consent. */
-export const exportPicture = workspaceThunk(async ({ album, journal }, picture: Picture) => {
-  await album.fetch(picture);
+export const exportPicture = workspaceThunk(async ({ imageCache, journal }, picture: Picture) => {
+  await imageCache.fetchImage(picture);
   const patientId = selectPatientIdOf(journal.state(), sessionIdOf(picture.file));
   if (!patientId) throw new ApiError('not_found');
   requireConsent(journal.state(), patientId);

@@ -1,5 +1,6 @@
-import { failureCodeOf } from '../../services/api/ApiError';
+import { ApiError, failureCodeOf } from '../../services/api/ApiError';
 import { isRefusal, reportUnexpected } from '../failures';
+import { selectHasUnreadChange } from '../storage/unreadRecords';
 import { backoffMs } from '../sync/backoff';
 import type { Feed, Outbox, Scope } from '../Workspace';
 import { afterRefusal } from './refusal';
@@ -23,17 +24,26 @@ interface Pause {
   timer: ReturnType<typeof setTimeout> | null;
 }
 
-/** Settles a change one way or the other, or rejects if it has to be tried again. */
-async function deliver(scope: Scope, feed: Feed, change: Change): Promise<void> {
+/** Sends `change` and dequeues it on success or permanent failure. Rejects if it must be retried. */
+async function processChange(scope: Scope, feed: Feed, change: Change): Promise<void> {
+  const { journal } = scope;
+  const isQueued = (): boolean => change.id in journal.state().queue;
   await feed.started();
-  if (!scope.journal.state().queue[change.id]) return;
-  const done = dropChanges([change.id]);
+  if (!isQueued()) return;
+  // The unread change may precede this one.
+  if (selectHasUnreadChange(journal.state(), change.patientId)) {
+    throw new ApiError('storage_failed');
+  }
+
+  const dequeueAction = dropChanges([change.id]);
   try {
-    await scope.journal.absorb([done, await send(scope, change)]);
+    await journal.absorb([dequeueAction, await send(scope, change)]);
   } catch (error) {
-    const code = failureCodeOf(error);
-    if (!isRefusal(error) && code !== 'file_missing') throw error;
-    await scope.journal.absorb([await afterRefusal(scope, change, code), done]);
+    // A deletion or a consent withdrawal cancelled `change` while it was in flight.
+    if (!isQueued()) return;
+    const errorCode = failureCodeOf(error);
+    if (!isRefusal(error) && errorCode !== 'file_missing') throw error;
+    await journal.absorb([await afterRefusal(scope, change, errorCode), dequeueAction]);
   }
 }
 
@@ -67,7 +77,7 @@ export function createOutbox(scope: Scope, feed: Feed): Outbox {
       sending.delete(change.patientId);
       sendWhatIsDue();
     };
-    const delivery = deliver(scope, feed, change);
+    const delivery = processChange(scope, feed, change);
     sending.set(change.patientId, delivery);
     delivery.then(
       () => {

@@ -6,11 +6,13 @@ import { rowsOf } from '../table';
 import type { Scope } from '../Workspace';
 import { dropChanges, putChanges, type Change, type Intent } from './slice';
 
-export const enqueue =
+export const enqueueChange =
   ({ services }: Scope, patientId: string, intent: Intent): Plan =>
   ({ queue }) => {
-    const last = rowsOf(queue).reduce((most, { position }) => Math.max(most, position), 0);
-    return putChanges([{ ...intent, id: services.newId(), patientId, position: last + 1 }]);
+    const maxPosition = Math.max(0, ...rowsOf(queue).map(change => change.position));
+    // The timestamp also orders this change after stored changes that this launch could not read.
+    const position = Math.max(maxPosition + 1, Date.now());
+    return putChanges([{ ...intent, id: services.newId(), patientId, position }]);
   };
 
 export const isDeletion = ({ kind }: Change): boolean =>

@@ -6,7 +6,7 @@ import type { Plan } from '../plan';
 import { giveUp } from '../queue/plans';
 import { selectLane, selectQueuedSave } from '../queue/selectors';
 import type { RootState } from '../state';
-import type { IsFresh } from '../sync/freshness';
+import type { AcceptRecord } from '../sync/freshness';
 import { idsOf, rowsOfPatient } from '../table';
 import type { Scope } from '../Workspace';
 import { dropSessions, putSessions } from './slice';
@@ -46,7 +46,7 @@ export const receiveSessions =
       session => !isEqual(session, state.sessions[session.id]?.session),
     );
     // Only a saved session is final. Of any other, the next reply may well know more.
-    idsOf(living.filter(({ status }) => status === 'saved')).forEach(scope.freshness.learnt);
+    idsOf(living.filter(({ status }) => status === 'saved')).forEach(scope.freshness.markUpdated);
     return [
       putSessions(
         changed.map(session => ({ id: session.id, patientId: session.patientId, session })),
@@ -57,15 +57,15 @@ export const receiveSessions =
 
 /** Takes in all that the server holds of one patient. */
 export const receiveHistory =
-  (scope: Scope, patientId: string, history: Session[], isFresh: IsFresh): Plan =>
+  (scope: Scope, patientId: string, history: Session[], acceptRecord: AcceptRecord): Plan =>
   ({ sessions }) => {
     const listed = new Set(idsOf(history));
     const cached = idsOf(rowsOfPatient(sessions, patientId));
     return [
-      dropSessions(cached.filter(id => !listed.has(id) && isFresh(id))),
+      dropSessions(cached.filter(id => !listed.has(id) && acceptRecord(id))),
       receiveSessions(
         scope,
-        history.filter(({ id }) => isFresh(id)),
+        history.filter(({ id }) => acceptRecord(id)),
       ),
     ];
   };
@@ -74,7 +74,7 @@ export const receiveHistory =
 export const forgetSessions =
   (scope: Scope, ids: string[]): Plan =>
   state => {
-    ids.forEach(scope.freshness.deleted);
+    ids.forEach(scope.freshness.markDeleted);
     const rescues = ids.map(id => {
       const draft = state.drafts[id];
       const save = draft && selectQueuedSave(state, draft);

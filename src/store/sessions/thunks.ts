@@ -1,7 +1,7 @@
 import { LIMITS, type Session } from '@semblante/domain';
 import { dropDrafts } from '../drafts/slice';
 import { selectIsUnsent, selectPatient } from '../patients/selectors';
-import { enqueue } from '../queue/plans';
+import { enqueueChange } from '../queue/plans';
 import { selectQueuedSave } from '../queue/selectors';
 import { dropChanges } from '../queue/slice';
 import type { RootState } from '../state';
@@ -18,7 +18,7 @@ export const openStoredSessions = workspaceThunk(restoreSessions);
 export const fetchHistory = workspaceThunk(async (workspace, patientId: string) => {
   await restoreSessions(workspace, patientId);
   if (selectIsUnsent(workspace.journal.state(), patientId)) return;
-  const isFresh = await readyToAsk(workspace);
+  const acceptRecord = await readyToAsk(workspace);
   const history: Session[] = [];
   let cursor: string | undefined;
   do {
@@ -26,7 +26,7 @@ export const fetchHistory = workspaceThunk(async (workspace, patientId: string) 
     history.push(...page.items);
     cursor = page.next ?? undefined;
   } while (cursor);
-  await workspace.journal.absorb(receiveHistory(workspace, patientId, history, isFresh));
+  await workspace.journal.absorb(receiveHistory(workspace, patientId, history, acceptRecord));
 });
 
 function lastSessionWithout(state: RootState, patientId: string, sessionId: string): string | null {
@@ -49,7 +49,7 @@ export const removeSession = workspaceThunk((workspace, sessionId: string) =>
       dropDrafts([sessionId]),
       dropSessions([sessionId]),
       dropChanges(save ? [save.id] : []),
-      enqueue(workspace, patientId, { kind: 'deleteSession', sessionId, lastSessionAt }),
+      enqueueChange(workspace, patientId, { kind: 'deleteSession', sessionId, lastSessionAt }),
     ];
   }),
 );

@@ -12,20 +12,29 @@ import { keyOf, TABLES, type Row, type Subject } from './keys';
 
 type Entries = Record<string, string>;
 
-function entriesBetween(accountId: string, before: RootState, after: RootState): Entries {
+interface Transaction {
+  getEntries(): Entries;
+  applyToStore(): void;
+}
+
+/** Returns the storage entries that turn the persisted `before` into `after`. */
+function diffEntries(accountId: string, before: RootState, after: RootState): Entries {
   const entries: Entries = {};
-  const note = (subject: Subject, value: unknown, row?: Row): void => {
+  const setEntry = (subject: Subject, value: unknown, row?: Row): void => {
     entries[keyOf(accountId, subject, row)] = value === null ? REMOVED : encode(value);
   };
-  for (const table of TABLES) {
-    const was: Table<Row> = before[table];
-    const is: Table<Row> = after[table];
-    for (const row of rowsNotIn(was, is)) note(table, null, row);
-    for (const row of rowsNotIn(is, was)) note(table, row, row);
+  for (const tableName of TABLES) {
+    const oldTable: Table<Row> = before[tableName];
+    const newTable: Table<Row> = after[tableName];
+    for (const row of rowsNotIn(oldTable, newTable)) setEntry(tableName, null, row);
+    for (const row of rowsNotIn(newTable, oldTable)) setEntry(tableName, row, row);
+  }
+  for (const { key } of rowsNotIn(before.unreadRecords, after.unreadRecords)) {
+    entries[key] = REMOVED;
   }
   const { practitioner } = after.account;
-  if (practitioner !== before.account.practitioner) note('profile', practitioner);
-  if (after.sync.cursor !== before.sync.cursor) note('cursor', after.sync.cursor);
+  if (practitioner !== before.account.practitioner) setEntry('profile', practitioner);
+  if (after.sync.cursor !== before.sync.cursor) setEntry('cursor', after.sync.cursor);
   return entries;
 }
 
@@ -34,34 +43,43 @@ export function openJournal(
   store: Pick<Store<RootState>, 'dispatch' | 'getState'>,
   { storage, crashReports }: Services,
 ): Journal {
-  const inTurn = takeTurns();
+  const runSerially = takeTurns();
   const listeners: Parameters<Journal['watch']>[0][] = [];
-  let open = true;
-  let unwritten: Entries = {};
+  let isOpen = true;
+  // Applied to the state by `absorb`, but not yet persisted.
+  let pendingEntries: Entries = {};
 
-  function state(): RootState {
-    if (!open) throw new ApiError('cancelled');
+  function getState(): RootState {
+    if (!isOpen) throw new ApiError('cancelled');
     return store.getState();
   }
 
-  async function write(entries: Entries): Promise<void> {
-    const batch = { ...unwritten, ...entries };
+  async function writeBatch(entries: Entries): Promise<void> {
+    const batch = { ...pendingEntries, ...entries };
     const keys = Object.keys(batch);
     if (keys.length === 0) return;
     await storage.setMany(batch);
-    unwritten = {};
-    const removed = keys.filter(key => batch[key] === REMOVED);
-    // The change is stored by now. Should this fail, the next launch clears the empty keys.
-    if (removed.length > 0) await storage.removeMany(removed).catch(crashReports.report);
+    pendingEntries = {};
+    const removedKeys = keys.filter(key => batch[key] === REMOVED);
+    // `batch` is already durable. If this fails, the next launch removes the empty values.
+    if (removedKeys.length > 0) await storage.removeMany(removedKeys).catch(crashReports.report);
   }
 
-  function prepare(plan: Plan): { entries(): Entries; apply(): void } {
-    const before = state();
+  /** Skips `setMany` when `entries` only removes keys, so that it succeeds on a full disk. */
+  async function persistEntries(entries: Entries): Promise<void> {
+    const keys = Object.keys(entries);
+    if (keys.some(key => entries[key] !== REMOVED)) return writeBatch(entries);
+    if (keys.length > 0) await storage.removeMany(keys);
+    for (const key of keys) delete pendingEntries[key];
+  }
+
+  function prepareTransaction(plan: Plan): Transaction {
+    const before = getState();
     const { actions, state: after } = workOut(plan, before);
     return {
-      entries: () => entriesBetween(accountId, before, after),
-      apply() {
-        if (!open || after === before) return;
+      getEntries: () => diffEntries(accountId, before, after),
+      applyToStore() {
+        if (!isOpen || after === before) return;
         store.dispatch(together(actions));
         for (const listener of listeners) listener(before, store.getState());
       },
@@ -69,26 +87,29 @@ export function openJournal(
   }
 
   return {
-    state,
+    state: getState,
     commit: plan =>
-      inTurn(async () => {
-        const change = prepare(plan);
-        await write(change.entries()).catch(storageFailed);
-        change.apply();
+      runSerially(async () => {
+        const transaction = prepareTransaction(plan);
+        await persistEntries(transaction.getEntries()).catch(storageFailed);
+        transaction.applyToStore();
       }),
     absorb: plan =>
-      inTurn(async () => {
-        const change = prepare(plan);
-        Object.assign(unwritten, change.entries());
-        change.apply();
-        await write({}).catch(crashReports.report);
+      runSerially(async () => {
+        const transaction = prepareTransaction(plan);
+        Object.assign(pendingEntries, transaction.getEntries());
+        transaction.applyToStore();
+        await writeBatch({}).catch(crashReports.report);
       }),
-    recall: read => inTurn(async () => prepare(await read()).apply()),
-    watch: listener => void listeners.push(listener),
-    isOpen: () => open,
+    recall: readPlan =>
+      runSerially(async () => prepareTransaction(await readPlan()).applyToStore()),
+    watch(listener) {
+      listeners.push(listener);
+    },
+    isOpen: () => isOpen,
     close() {
-      open = false;
-      return inTurn(async () => {});
+      isOpen = false;
+      return runSerially(async () => {});
     },
   };
 }

@@ -1,3 +1,4 @@
+import partition from 'lodash-es/partition';
 import type { z } from 'zod';
 import type { Services } from '../../services/Services';
 import type { KeyValueStore } from '../../services/storage/KeyValueStore';
@@ -15,6 +16,7 @@ import type { Scope } from '../Workspace';
 import { decode } from './format';
 import { accountPrefix, addressOf, keyOf, type Address, type Subject } from './keys';
 import * as schemas from './schemas';
+import { putUnreadRecords } from './unreadRecords';
 
 type Texts = Partial<Record<string, string | null>>;
 
@@ -62,35 +64,36 @@ async function read({ storage }: Services, addresses: Address[]): Promise<Readin
 /** The server can replace any other record. The loss of these has to be told. */
 const isUnsyncedWork = ({ subject }: Address): boolean => ['drafts', 'queue'].includes(subject);
 
-/** Loads an account's records. Gives the ids of the drafts that could not be read this time. */
-export async function restoreAccount({ accountId, services, journal }: Scope): Promise<string[]> {
-  const prefix = accountPrefix(accountId);
-  const keys = await services.storage.getAllKeys().catch(storageFailed);
-  const addresses = keys.filter(key => key.startsWith(prefix)).map(addressOf);
-  const sessions = addresses.filter(({ subject }) => subject === 'sessions');
-  const others = addresses.filter(({ subject }) => subject !== 'sessions');
-  const { take, skipped } = await read(services, others);
+/** Loads the account's records into the state. Saved sessions are indexed by key, not parsed. */
+export async function restoreAccount({ accountId, services, journal }: Scope): Promise<void> {
+  const { storage, crashReports } = services;
+  const keyPrefix = accountPrefix(accountId);
+  const keys = await storage.getAllKeys().catch(storageFailed);
+  const parsedKeys = keys.filter(key => key.startsWith(keyPrefix)).map(addressOf);
+  const [sessionKeys, otherKeys] = partition(parsedKeys, key => key.subject === 'sessions');
+  const { take: decodeRecords, skipped } = await read(services, otherKeys);
 
   await journal.recall(async () => [
-    take('profile', schemas.storedProfile).map(profile => putPractitioner(profile)),
-    take('cursor', schemas.storedCursor).map(cursor => putCursor(cursor)),
-    putPatients(take('patients', schemas.storedPatient)),
-    putDrafts(take('drafts', schemas.storedDraft)),
-    putChanges(take('queue', schemas.storedChange)),
-    putNotices(take('notices', schemas.storedNotice)),
-    putSessions(sessions.map(({ id, patientId }) => ({ id, patientId, session: null }))),
+    decodeRecords('profile', schemas.storedProfile).map(profile => putPractitioner(profile)),
+    decodeRecords('cursor', schemas.storedCursor).map(cursor => putCursor(cursor)),
+    putPatients(decodeRecords('patients', schemas.storedPatient)),
+    putDrafts(decodeRecords('drafts', schemas.storedDraft)),
+    putChanges(decodeRecords('queue', schemas.storedChange)),
+    putNotices(decodeRecords('notices', schemas.storedNotice)),
+    putSessions(sessionKeys.map(({ id, patientId }) => ({ id, patientId, session: null }))),
   ]);
   await journal.absorb(state => [
+    putUnreadRecords(skipped.later.filter(isUnsyncedWork)),
     dropDrafts(idsOf(rowsOf(state.drafts).filter(({ shots }) => shots.length === 0))),
-    skipped.damaged.filter(isUnsyncedWork).map(at => notify(at, 'unreadable', 'storage_failed')),
+    skipped.damaged.filter(isUnsyncedWork).map(key => notify(key, 'unreadable', 'storage_failed')),
   ]);
 
-  if (skipped.damaged.length > 0) services.crashReports.report(new Error('Damaged records'));
-  const useless = [...skipped.nothing, ...skipped.damaged].map(({ key }) => key);
-  if (useless.length > 0) {
-    await services.storage.removeMany(useless).catch(services.crashReports.report);
+  const corruptCount = skipped.damaged.length;
+  if (corruptCount > 0) {
+    crashReports.report(new Error(`restoreAccount: ${corruptCount} records failed to decode`));
   }
-  return idsOf(skipped.later.filter(({ subject }) => subject === 'drafts'));
+  const obsoleteKeys = [...skipped.nothing, ...skipped.damaged].map(({ key }) => key);
+  if (obsoleteKeys.length > 0) await storage.removeMany(obsoleteKeys).catch(crashReports.report);
 }
 
 /** Loads those of a patient's sessions that still rest in storage. */

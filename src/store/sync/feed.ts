@@ -49,10 +49,10 @@ async function readChanges(scope: Scope): Promise<void> {
 }
 
 async function readAccount(scope: Scope): Promise<void> {
-  const isFresh = scope.freshness.asking();
+  const acceptRecord = scope.freshness.beginRead();
   const practitioner = await scope.api.getAccount();
   await scope.journal.absorb(() => [
-    isFresh(practitioner.id) ? receivePractitioner(scope, practitioner) : [],
+    acceptRecord(practitioner.id) ? receivePractitioner(scope, practitioner) : [],
     tellLanguage(scope),
   ]);
 }
@@ -65,18 +65,23 @@ export function createFeed(scope: Scope): Feed {
 
   const restart = (): Promise<void> => joinOrStart(running, 'start', () => startOver(scope));
 
-  async function catchUp(): Promise<void> {
+  async function fetchChanges(): Promise<void> {
     if (journal.state().sync.cursor === null) return restart();
-    return readChanges(scope).catch(error => {
-      if (isRefusal(error) && error.code === 'invalid_request') return restart();
-      throw error;
-    });
+    try {
+      await readChanges(scope);
+    } catch (error) {
+      const isCursorRejected = isRefusal(error) && error.code === 'invalid_request';
+      if (!isCursorRejected) throw error;
+      await restart();
+      // `restart` cleared the cache, so the mounted screens must refetch.
+      await journal.absorb(nextRound());
+    }
   }
 
   async function pull(): Promise<void> {
     try {
       if (!journal.state().sync.online) return;
-      await Promise.all([catchUp(), readAccount(scope)]);
+      await Promise.all([fetchChanges(), readAccount(scope)]);
       clearTimeout(retry);
       // The server is back, so the screens that found it away can load now.
       if (failures > 0) await journal.absorb(nextRound());

@@ -1,30 +1,38 @@
-/** Whether a reply may still speak for a record. */
-export type IsFresh = (id: string) => boolean;
+/** True unless a newer state of `id` is known. Once accepted, older reads of `id` are rejected. */
+export type AcceptRecord = (id: string) => boolean;
 
-/** Replies arrive in any order. This keeps a slow one from overwriting what was learnt since. */
+/** Keeps a late response from overwriting a newer state of the same record. */
 export interface Freshness {
-  /** Call it just before asking, and test each record of the reply with what it gives. */
-  asking(): IsFresh;
-  learnt(id: string): void;
-  /** Ids are never used again, so no reply about this one will ever be fresh. */
-  deleted(id: string): void;
+  /** Call it before sending a read request, and filter the response's records with the result. */
+  beginRead(): AcceptRecord;
+  markUpdated(id: string): void;
+  /** Ids are never reused, so no later response for `id` is accepted. */
+  markDeleted(id: string): void;
   isDeleted(id: string): boolean;
 }
 
 export function trackFreshness(): Freshness {
-  const learntAt = new Map<string, number>();
-  let clock = 0;
-  const isDeleted = (id: string): boolean => learntAt.get(id) === Infinity;
+  const versionsById = new Map<string, number>();
+  let latestVersion = 0;
+
+  function incrementVersion(): number {
+    latestVersion += 1;
+    return latestVersion;
+  }
+
+  function acceptVersion(id: string, version: number): boolean {
+    if (version < (versionsById.get(id) ?? 0)) return false;
+    versionsById.set(id, version);
+    return true;
+  }
+
   return {
-    asking() {
-      const askedAt = clock;
-      return id => (learntAt.get(id) ?? 0) <= askedAt;
+    beginRead() {
+      const readVersion = incrementVersion();
+      return id => acceptVersion(id, readVersion);
     },
-    learnt(id) {
-      clock += 1;
-      if (!isDeleted(id)) learntAt.set(id, clock);
-    },
-    deleted: id => void learntAt.set(id, Infinity),
-    isDeleted,
+    markUpdated: id => acceptVersion(id, incrementVersion()),
+    markDeleted: id => acceptVersion(id, Infinity),
+    isDeleted: id => versionsById.get(id) === Infinity,
   };
 }
