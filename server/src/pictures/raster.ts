@@ -32,12 +32,17 @@ export async function toRaster(picture: Sharp): Promise<Raster> {
   return { data, width: info.width, height: info.height };
 }
 
-/**
- * Without chroma subsampling each 8×8 block is coded on its own, so two pictures that differ in
- * one place decode to the very same pixels everywhere else.
- */
-export const encodeJpeg = (raster: Raster): Promise<Buffer> =>
-  openRaster(raster).jpeg({ quality: 92, chromaSubsampling: '4:4:4' }).toBuffer();
+export function encodeJpeg(raster: Raster): Promise<Buffer> {
+  return openRaster(raster)
+    .jpeg({
+      quality: 92,
+      // Keeps 8×8 blocks independent, so unedited blocks decode identically before and after.
+      chromaSubsampling: '4:4:4',
+      // Optimized Huffman tables need a second pass and all DCT coefficients in memory.
+      optimiseCoding: false,
+    })
+    .toBuffer();
+}
 
 /** One axis of a cut: the part of the source that exists, and where it lands in the result. */
 function overlap(

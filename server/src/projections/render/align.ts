@@ -22,16 +22,21 @@ const DETAIL_RADIUS = 4;
 /** A difference of this many levels counts half: it is more likely an edit than a drift. */
 const OUTLIER_LEVELS = 12;
 
-/** The reply with its drift undone; NaN where it shows nothing of the crop. */
-export function undrifted(reply: Grid, { shiftX, shiftY, scaleX, scaleY }: Drift): Grid {
-  const { side } = reply;
-  const centre = (side - 1) / 2;
-  const sample = samplerOf(reply);
-  return gridOf(side, (_, column, row) => {
-    const x = centre + (column - centre) * scaleX + shiftX * side;
-    const y = centre + (row - centre) * scaleY + shiftY * side;
-    return x < -0.5 || y < -0.5 || x > side - 0.5 || y > side - 0.5 ? NaN : sample(x, y);
-  });
+/** Resamples `grid` with the inverse of `drift`. Cells that map outside `grid` are NaN. */
+export function undoDrift(grid: Grid, drift: Drift): Grid {
+  const { side } = grid;
+  const center = (side - 1) / 2;
+  const sampleGrid = samplerOf(grid);
+  const values = new Float32Array(side * side).fill(NaN);
+  for (let row = 0; row < side; row += 1) {
+    const y = center + (row - center) * drift.scaleY + drift.shiftY * side;
+    if (y < -0.5 || y > side - 0.5) continue;
+    for (let column = 0; column < side; column += 1) {
+      const x = center + (column - center) * drift.scaleX + drift.shiftX * side;
+      if (x >= -0.5 && x <= side - 0.5) values[row * side + column] = sampleGrid(x, y);
+    }
+  }
+  return { side, values };
 }
 
 const halved = ({ side, values }: Grid): Grid =>
@@ -77,7 +82,7 @@ async function measureDrift(sent: Grid, reply: Grid, anchor: Grid): Promise<Drif
       : NO_DRIFT;
   const [sentDetail, replyDetail] = [sent, reply].map(detailOf);
   for (let step = 0; step < MOST_STEPS; step += 1) {
-    const cells = await remainder(sentDetail, undrifted(replyDetail, drift), anchor);
+    const cells = await remainder(sentDetail, undoDrift(replyDetail, drift), anchor);
     const [shiftX, shiftY, growX, growY] = cells.map(count => count / side);
     drift = {
       shiftX: drift.shiftX - shiftX * drift.scaleX,
@@ -106,7 +111,7 @@ function likeness(sent: Grid, reply: Grid, anchor: Grid): number {
 /** Takes brightness grids. Null when no shift and scale make the reply the same face. */
 export async function align(sent: Grid, reply: Grid, anchor: Grid): Promise<Drift | null> {
   const drift = await measureDrift(sent, reply, anchor);
-  const lined = undrifted(detailOf(halved(reply)), drift);
+  const lined = undoDrift(detailOf(halved(reply)), drift);
   const matches =
     [drift.shiftX, drift.shiftY].every(shift => Math.abs(shift) <= MOST_SHIFT) &&
     [drift.scaleX, drift.scaleY].every(scale => Math.abs(scale - 1) <= MOST_ZOOM) &&
