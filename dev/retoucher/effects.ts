@@ -11,7 +11,7 @@ interface Effects {
 
 // prettier-ignore
 export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = {
-  forehead: { lineToxin: { lines: { fine: 0.66, folds: 0.15 }, volume: { light: 0.02 } } },
+  forehead: { lineToxin: { lines: { fine: 0.66, folds: 0.15 }, volume: { light: 0.025 } } },
   glabella: { lineToxin: { lines: { fine: 0.72, folds: 0.3 }, volume: { light: 0.03 } } },
   temple: {
     volumeFiller: { shape: { outward: 0.02 }, volume: { light: 0.08 } },
@@ -32,23 +32,23 @@ export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = 
     threadLift: { shape: { outward: 0.018, up: 0.032 }, volume: { light: 0.04, shade: 0.03 } },
   },
   submalar: {
-    volumeFiller: { shape: { outward: 0.015 }, lines: { folds: 0.45 }, volume: { light: 0.06 } },
-    plla: { lines: { fine: 0.45, folds: 0.35 }, volume: { light: 0.04 } },
-    caha: { shape: { up: 0.01 }, lines: { fine: 0.4, folds: 0.35 }, volume: { light: 0.045 } },
-    threadLift: { shape: { outward: 0.012, up: 0.03 }, lines: { folds: 0.35 }, volume: { light: 0.035 } },
-    ultrasoundLift: { shape: { up: 0.018 }, lines: { fine: 0.35, folds: 0.25 }, volume: { light: 0.035 } },
+    volumeFiller: { shape: { outward: 0.015 }, lines: { folds: 0.45 }, volume: { light: 0.07 } },
+    plla: { lines: { fine: 0.45, folds: 0.35 }, volume: { light: 0.058 } },
+    caha: { shape: { up: 0.01 }, lines: { fine: 0.4, folds: 0.35 }, volume: { light: 0.062 } },
+    threadLift: { shape: { outward: 0.012, up: 0.03 }, lines: { folds: 0.35 }, volume: { light: 0.056 } },
+    ultrasoundLift: { shape: { up: 0.018 }, lines: { fine: 0.35, folds: 0.25 }, volume: { light: 0.056 } },
   },
   nasolabial: {
     foldFiller: { lines: { fine: 0.25, folds: 0.6 }, volume: { light: 0.035 } },
-    plla: { lines: { fine: 0.35, folds: 0.4 }, volume: { light: 0.025 } },
+    plla: { lines: { fine: 0.35, folds: 0.45 }, volume: { light: 0.03 } },
     caha: { lines: { fine: 0.3, folds: 0.5 }, volume: { light: 0.03 } },
   },
   lips: { lipFiller: { shape: { swell: 0.028 }, volume: { light: 0.03 } } },
   marionette: {
-    foldFiller: { shape: { up: 0.012 }, lines: { fine: 0.25, folds: 0.6 }, volume: { light: 0.045 } },
-    lowerFaceToxin: { shape: { up: 0.035 }, lines: { folds: 0.3 }, volume: { light: 0.025 } },
-    plla: { lines: { fine: 0.35, folds: 0.4 }, volume: { light: 0.035 } },
-    caha: { lines: { fine: 0.3, folds: 0.5 }, volume: { light: 0.04 } },
+    foldFiller: { shape: { up: 0.012 }, lines: { fine: 0.25, folds: 0.6 }, volume: { light: 0.075 } },
+    lowerFaceToxin: { shape: { up: 0.035 }, lines: { folds: 0.3 }, volume: { light: 0.062 } },
+    plla: { lines: { fine: 0.35, folds: 0.4 }, volume: { light: 0.065 } },
+    caha: { lines: { fine: 0.3, folds: 0.5 }, volume: { light: 0.07 } },
   },
   chin: {
     chinFiller: { shape: { up: -0.042 }, lines: { folds: 0.25 }, volume: { light: 0.045 } },

@@ -7,8 +7,8 @@ import { decodeImage, listChangedPixels } from './support/pixels';
 import { CATALOG_ENTRIES, createSelections, loadSamplePhoto } from './support/samplePatient';
 
 const INPUT_SIDE = 256;
-/** A change is visible if 20 pixels, about 25 mm² of skin at this size, differ by 4 levels. */
-const VISIBLE_DIFFERENCE = 4;
+/** A change is visible if 20 pixels, each about 1 mm² of skin, differ by 8 of 255 levels. */
+const VISIBLE_DIFFERENCE = 8;
 const VISIBLE_PIXEL_COUNT = 20;
 
 let photo: Raster;
