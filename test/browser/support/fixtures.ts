@@ -19,7 +19,7 @@ interface Fixtures {
 }
 
 /** Returns an array that receives the uncaught errors, warnings and errors logged in `context`. */
-function collectConsoleErrors(context: BrowserContext) {
+export function collectConsoleErrors(context: BrowserContext) {
   const consoleErrors: string[] = [];
   context.on('weberror', webError => consoleErrors.push(String(webError.error().stack)));
   context.on('console', message => {
