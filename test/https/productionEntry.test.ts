@@ -5,7 +5,7 @@ import { createScratchDatabase } from '../../dev/database';
 import { startStack, type Stack } from '../../dev/stack';
 import { createAuthority } from '../../dev/tls';
 import { createNodeApi } from '../support/nodeApi';
-import { productionSettings, spawnServer } from '../support/serverProcess';
+import { getProductionSettings, spawnServer } from '../support/serverProcess';
 import { signUp } from './signUp';
 import { writeKeyPair } from './testListener';
 
@@ -16,7 +16,7 @@ let settings: Record<string, string>;
 beforeAll(async () => {
   // The stack lends its keys and inbox. With a database apart, only the entry can have sent a mail.
   [stack, database] = await Promise.all([startStack(), createScratchDatabase()]);
-  settings = { ...(await productionSettings(stack)), DATABASE_URL: database.url };
+  settings = { ...(await getProductionSettings(stack)), DATABASE_URL: database.url };
 });
 afterAll(() => Promise.all([stack.close(), database.drop()]));
 

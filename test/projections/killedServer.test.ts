@@ -1,7 +1,7 @@
 import { keptState } from '../../dev/tls';
 import { enqueue } from '../../server/src/jobs/enqueue';
 import { startEndpoint } from '../support/loopback';
-import { productionSettings, spawnServer } from '../support/serverProcess';
+import { getProductionSettings, spawnServer } from '../support/serverProcess';
 import { createHttpClient, createTestAccount, setUpTestStack } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 import { createTestSession, setUpMockModel, type TestSession } from './support/testSession';
@@ -16,7 +16,7 @@ const TEST_COUNT = 3;
 beforeAll(async () => {
   const { certificate } = await keptState(stack.stateFolder);
   const unresponsiveModel = await startEndpoint(certificate, () => {});
-  const settings = { ...(await productionSettings(stack)), MODEL_URL: unresponsiveModel.origin };
+  const settings = { ...(await getProductionSettings(stack)), MODEL_URL: unresponsiveModel.origin };
   const server = spawnServer(settings);
   const account = await createTestAccount(stack);
   const client = createHttpClient(

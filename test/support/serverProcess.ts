@@ -7,8 +7,10 @@ import { keptState } from '../../dev/tls';
 const children: ChildProcess[] = [];
 afterAll(() => children.forEach(child => child.kill('SIGKILL')));
 
-/** The production entry's settings for sharing a stack's database, pictures, keys and inbox. */
-export async function productionSettings(stack: Stack) {
+/** Returns the environment for a process that shares the database, media, keys and inbox of `stack`. */
+export async function getProductionSettings(
+  stack: Pick<Stack, 'stateFolder' | 'databaseUrl' | 'mediaFolder' | 'inbox' | 'origin'>,
+) {
   const { certificate, tokenSecret } = await keptState(stack.stateFolder);
   return {
     DATABASE_URL: stack.databaseUrl,
@@ -19,7 +21,7 @@ export async function productionSettings(stack: Stack) {
     MEDIA_DIRECTORY: stack.mediaFolder,
     SMTP_URL: stack.inbox.url,
     MAIL_FROM: 'Semblante <no-reply@example.com>',
-    // No model answers here. A test that generates names its own.
+    // Tests that generate must serve a model at `origin` or override MODEL_URL.
     MODEL_URL: stack.origin,
     MODEL_NAME: 'test-model',
     HOST: '127.0.0.1',

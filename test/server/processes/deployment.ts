@@ -8,19 +8,18 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { createScratchDatabase } from '../../../dev/database';
 import { startInbox } from '../../../dev/mail';
-import type { Stack } from '../../../dev/stack';
 import { keptState, type KeyPair } from '../../../dev/tls';
 import { connectDatabase, connectionOptions } from '../../../server/src/database/connection';
 import { createLogger } from '../../../server/src/logging/logger';
-import { productionSettings, spawnServer } from '../../support/serverProcess';
+import { getProductionSettings, spawnServer } from '../../support/serverProcess';
 
-/** Starts a mock `/v1/images/edits` server that awaits `onRequest`, then returns the input image. */
-async function startMockModel({ cert, key }: KeyPair, onRequest: () => unknown): Promise<Server> {
+/** Starts a mock `/v1/images/edits` server that calls `onRequest` and returns the input image. */
+async function startMockModel({ cert, key }: KeyPair, onRequest: () => void): Promise<Server> {
   async function echoImage(request: IncomingMessage, response: ServerResponse) {
     const headers = { 'Content-Type': String(request.headers['content-type']) };
     const form = await new Response(await buffer(request), { headers }).formData();
     const image = Buffer.from(await (form.get('image') as Blob).arrayBuffer());
-    await onRequest();
+    onRequest();
     response.setHeader('Content-Type', 'application/json');
     response.end(JSON.stringify({ data: [{ b64_json: image.toString('base64') }] }));
   }
@@ -39,13 +38,13 @@ export async function createDeployment() {
   const inbox = await startInbox(certificate);
   const onModelRequest = jest.fn();
   const model = await startMockModel(certificate, onModelRequest);
-  const settings = await productionSettings({
+  const settings = await getProductionSettings({
     stateFolder: stateDirectory,
     databaseUrl: database.url,
     origin: `https://127.0.0.1:${(model.address() as AddressInfo).port}`,
     mediaFolder,
     inbox,
-  } as Stack);
+  });
   const processes: ReturnType<typeof spawnServer>[] = [];
 
   /** Starts the production entry point in a child process and waits until it listens. */

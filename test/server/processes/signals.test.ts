@@ -32,17 +32,13 @@ async function restartServer() {
   account = { ...account, ...createHttpClient(server, account.accessToken) };
 }
 
-async function killServer() {
-  server.child.kill('SIGKILL');
-  await server.exited;
-}
-
 /** Calls `sendRequest` and sends SIGKILL when the server tries to write to `table`. */
 async function killServerAtWrite(table: string, sendRequest: () => Promise<unknown>) {
   const lock = await lockTable(deployment, table);
   const requestSettled = Promise.allSettled([sendRequest()]);
   await lock.waitForBlockedQueries(1);
-  await killServer();
+  server.child.kill('SIGKILL');
+  await server.exited;
   await lock.release();
   await requestSettled;
 }
@@ -113,30 +109,6 @@ describe('SIGKILL during an account purge, between deleting rows and removing fi
 
   it('sends one confirmation after a restart', () => {
     expect(deployment.inbox.messages).toMatchObject([{ to: account.email }]);
-  });
-});
-
-describe('SIGKILL during a generation', () => {
-  const sessionId = randomUUID();
-
-  beforeAll(async () => {
-    await createAccountWithPatient();
-    deployment.onModelRequest.mockImplementationOnce(killServer);
-    await expect(requestProjection(account, sessionId, patient.id)).rejects.toThrow();
-    await deployment.db('projections').update({ expires_at: new Date(0) });
-    await restartServer();
-  });
-
-  it('marks the session as failed once the generation times out', async () => {
-    const expected = { status: 'failed', errorCode: 'generation_timeout' };
-
-    await waitUntil(async () =>
-      expect(await getSession(account, sessionId)).toMatchObject(expected),
-    );
-  });
-
-  it('does not count toward the generation limit', async () => {
-    expect((await requestProjection(account, sessionId, patient.id)).body.remaining).toBe(9);
   });
 });
 
