@@ -38,23 +38,36 @@ export function withMargin(corners: readonly Point[]): Point[] {
   });
 }
 
-/** Replaces each corner with a quadratic curve: long for a gentle bend, tight for a sharp one. */
-export function withRoundCorners(corners: readonly Point[]): Point[] {
-  const points = mapCorners(corners, (before, corner, after) => {
-    const a = heading(before, corner);
-    const b = heading(corner, after);
-    const reach = (4 * CORNER_CUT) / distance(a, b);
-    const start = between(corner, before, Math.min(0.5, reach / distance(corner, before)));
-    const end = between(corner, after, Math.min(0.5, reach / distance(corner, after)));
-    const bulge =
-      (Math.abs(a.x * b.y - a.y * b.x) * distance(start, corner) * distance(corner, end)) /
-      (2 * distance(start, end) || 1);
-    const steps = Math.max(1, Math.ceil(Math.sqrt(bulge / TOLERANCE)));
-    return Array.from({ length: steps + 1 }, (_, step) => {
-      const share = step / steps;
-      return between(between(start, corner, share), between(corner, end, share), share);
-    });
-  }).flat();
-  // One curve often ends where the next begins.
-  return points.filter((point, i) => distance(point, points[(i + 1) % points.length]) > TOLERANCE);
+/** Samples a quadratic Bézier curve with `vertex` as its control point. Sharper turns are tighter. */
+function sampleCornerCurve(previous: Point, vertex: Point, next: Point): Point[] {
+  const incoming = heading(previous, vertex);
+  const outgoing = heading(vertex, next);
+  const tangentLength = (4 * CORNER_CUT) / distance(incoming, outgoing);
+  const start = between(
+    vertex,
+    previous,
+    Math.min(0.5, tangentLength / distance(vertex, previous)),
+  );
+  const end = between(vertex, next, Math.min(0.5, tangentLength / distance(vertex, next)));
+
+  const turnSine = Math.abs(incoming.x * outgoing.y - incoming.y * outgoing.x);
+  const curveHeight =
+    (turnSine * distance(start, vertex) * distance(vertex, end)) / (2 * distance(start, end) || 1);
+  const segmentCount = Math.max(1, Math.ceil(Math.sqrt(curveHeight / TOLERANCE)));
+
+  const points: Point[] = [];
+  for (let index = 0; index <= segmentCount; index += 1) {
+    const t = index / segmentCount;
+    points.push(between(between(start, vertex, t), between(vertex, end, t), t));
+  }
+  return points;
+}
+
+export function roundCorners(vertices: readonly Point[]): Point[] {
+  const points: Point[] = [];
+  for (const curve of mapCorners(vertices, sampleCornerCurve)) points.push(...curve);
+  // Removes the duplicate where one curve ends at the start of the next.
+  return points.filter(
+    (point, index) => distance(point, points[(index + 1) % points.length]) > TOLERANCE,
+  );
 }

@@ -2,7 +2,7 @@ import { ZONE_CODES, ZONES, type ZoneCode } from '../catalog';
 import { containsPoint, shortened, type FaceContours, type Point, type Size } from '../face';
 import { faceSpaceOf, leftHalf, mirrored, rightHalf } from './faceSpace';
 import { lipCorners } from './lips';
-import { withMargin, withRoundCorners } from './outline';
+import { withMargin, roundCorners } from './outline';
 import { isMostlyInPhoto, isPlausibleFace } from './plausibility';
 import { computeRegionVertices } from './template';
 
@@ -34,7 +34,7 @@ export function zonePolygons(contours: FaceContours | null, size: Size): ZonePol
   const lidsAndCorners = [...face.leftEye, ...face.rightEye].filter((_, i) => i % 4 === 0);
   if (zones.some(zone => lidsAndCorners.some(point => containsPoint(zone, point)))) return null;
 
-  const outlines = zones.map(zone => withRoundCorners(zone).map(toPhoto).map(shortened));
+  const outlines = zones.map(zone => roundCorners(zone).map(toPhoto).map(shortened));
   // Only jagged contours take this many.
   if (outlines.some(outline => outline.length > MOST_POLYGON_POINTS)) return null;
   return Object.fromEntries(ZONE_CODES.map((code, i) => [code, outlines[i]])) as ZonePolygons;
