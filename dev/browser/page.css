@@ -26,6 +26,11 @@ html {
   visibility: hidden;
 }
 
+/* Gesture Handler sets `touch-action: none` inline. On a phone, a vertical drag here scrolls. */
+[data-testid='rotate-view'] {
+  touch-action: pan-y !important;
+}
+
 /* On a desktop, body is a phone-sized frame. Its transform contains fixed-position modals. */
 @media (min-width: 900px) and (pointer: fine) {
   html {

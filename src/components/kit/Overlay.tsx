@@ -6,13 +6,22 @@ import { layout } from './layout';
 interface OverlayProps {
   visible: boolean;
   label: string;
+  /** When false, the backdrop is transparent. A tap on it still calls `onClose`. */
+  hasScrim?: boolean;
   onClose(): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A modal with a scrim. A scrim tap, Android's back button or the escape gesture calls `onClose`. */
-export function Overlay({ visible, label, onClose, style, children }: OverlayProps): ReactElement {
+export function Overlay({
+  visible,
+  label,
+  hasScrim = true,
+  onClose,
+  style,
+  children,
+}: OverlayProps): ReactElement {
   // An open keyboard would cover the modal's controls, or take the first tap to dismiss itself.
   useEffect(() => {
     if (visible) Keyboard.dismiss();
@@ -30,7 +39,7 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
     >
       <View style={[layout.fill, style]} onAccessibilityEscape={onClose}>
         <View
-          style={[StyleSheet.absoluteFill, styles.scrim]}
+          style={[StyleSheet.absoluteFill, hasScrim && styles.scrim]}
           onStartShouldSetResponder={() => true}
           onResponderRelease={() => onClose()}
         />

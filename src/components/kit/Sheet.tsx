@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '../../config/theme';
 import { Footer } from './Footer';
@@ -13,6 +13,8 @@ interface SheetProps {
   visible: boolean;
   title: string;
   subtitle?: string;
+  hasScrim?: boolean;
+  onLayout?(event: LayoutChangeEvent): void;
   onClose(): void;
   footer?: ReactNode;
   /** Scrolls when it does not fit. */
@@ -23,6 +25,8 @@ export function Sheet({
   visible,
   title,
   subtitle,
+  hasScrim,
+  onLayout,
   onClose,
   footer,
   children,
@@ -33,11 +37,12 @@ export function Sheet({
     <Overlay
       visible={visible}
       label={title}
+      hasScrim={hasScrim}
       onClose={onClose}
-      style={[styles.stage, { paddingTop: top + space.xl }]}
+      style={[styles.container, { paddingTop: top + space.xl }]}
     >
-      <View style={styles.sheet}>
-        <View style={[layout.row, styles.head]}>
+      <View onLayout={onLayout} style={styles.sheet}>
+        <View style={[layout.row, styles.header]}>
           <View style={layout.fill}>
             <Text role="heading" variant="heading">
               {title}
@@ -58,7 +63,7 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  stage: { justifyContent: 'flex-end', alignItems: 'center' },
+  container: { justifyContent: 'flex-end', alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',
@@ -67,6 +72,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.lg,
     backgroundColor: colors.panel,
   },
-  head: { paddingLeft: space.side, paddingRight: space.md, paddingVertical: space.md },
+  header: { paddingLeft: space.side, paddingRight: space.md, paddingVertical: space.md },
   content: { gap: space.md },
 });

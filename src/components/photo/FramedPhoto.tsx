@@ -19,7 +19,7 @@ import { UnverifiedBadge } from './UnverifiedBadge';
 interface FramedPhotoProps {
   capture: CaptureView;
   variant: 'photo' | 'thumbnail';
-  /** Sets `width` or `height`. With both, a ratio wider than 3:4 crops the top and the bottom. */
+  /** An `aspectRatio` wider than the default 3:4 crops the top and the bottom. */
   style?: StyleProp<ViewStyle>;
   /** Rendered over the image once it is available. */
   children?: ReactNode;
@@ -54,6 +54,7 @@ export function FramedPhoto({ capture, variant, style, children }: FramedPhotoPr
         {uri !== null && !hasFailed && (
           <>
             <Image
+              accessible={!compact}
               accessibilityIgnoresInvertColors
               aria-label={t(`catalog.angles.${capture.angle}`)}
               source={{ uri }}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Screen, StateView, TopBar } from '../kit';
+import { Button, Footer, Screen, StateView, TopBar } from '../kit';
 
 interface ConsentWithdrawnProps {
   onEditPatient(): void;
@@ -23,6 +23,7 @@ export function ConsentWithdrawn({ onEditPatient, onBack }: ConsentWithdrawnProp
         >
           <Button label={t('zones.noConsent.action')} onPress={onEditPatient} />
         </StateView>
+        <Footer />
       </ScrollView>
     </Screen>
   );

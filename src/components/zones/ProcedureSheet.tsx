@@ -1,16 +1,20 @@
 import { isPaired } from '@semblante/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../kit';
+import type { LayoutChangeEvent } from 'react-native';
+import { Sheet } from '../kit';
 import { ProcedureList, type ProcedureListProps } from './ProcedureList';
+import { SelectionSheetFooter, type SelectionSheetFooterProps } from './SelectionSheetFooter';
 
-interface ProcedureSheetProps extends ProcedureListProps {
+interface ProcedureSheetProps extends ProcedureListProps, SelectionSheetFooterProps {
   visible: boolean;
-  onClose(): void;
+  onLayout(event: LayoutChangeEvent): void;
 }
 
 export function ProcedureSheet({
   visible,
+  errorCode,
+  onLayout,
   onClose,
   ...listProps
 }: ProcedureSheetProps): ReactElement {
@@ -20,8 +24,10 @@ export function ProcedureSheet({
       visible={visible}
       title={t(`catalog.regions.${listProps.region}`)}
       subtitle={isPaired(listProps.region) ? t('zones.bothSides') : undefined}
+      hasScrim={false}
+      onLayout={onLayout}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
+      footer={<SelectionSheetFooter errorCode={errorCode} onClose={onClose} />}
     >
       <ProcedureList {...listProps} />
     </Sheet>

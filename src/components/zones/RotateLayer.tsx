@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { layout } from '../kit';
 
 interface RotateLayerProps {
   index: number;
@@ -29,7 +30,10 @@ export function RotateLayer({
     <Animated.View
       aria-hidden={!isActive}
       testID="rotate-layer"
-      style={[StyleSheet.absoluteFill, !isActive && styles.inactive, animatedStyle]}
+      // Otherwise Android fades the photo and its black background separately, darkening the blend.
+      needsOffscreenAlphaCompositing
+      renderToHardwareTextureAndroid
+      style={[StyleSheet.absoluteFill, layout.center, !isActive && styles.inactive, animatedStyle]}
     >
       {children}
     </Animated.View>

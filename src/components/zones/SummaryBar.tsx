@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../config/theme';
 import { zoneSize } from '../../config/zones';
-import { layout, RoundButton, Text, Touchable } from '../kit';
+import { layout, Text, Touchable } from '../kit';
+import { ZoneListButton } from './ZoneListButton';
 
 interface SummaryBarProps {
   selections: readonly Choice[];
@@ -24,7 +25,7 @@ export function SummaryBar({
   const plan = planByRegion(selections);
   return (
     <View style={styles.bar}>
-      <RoundButton icon="format-list-checks" label={t('zones.list')} onPress={() => onOpenList()} />
+      <ZoneListButton selectedRegionCount={plan.length} onPress={onOpenList} />
       {plan.length === 0 ? (
         <Text variant="note" color="textSoft" style={layout.fill}>
           {hint}

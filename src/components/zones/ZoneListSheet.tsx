@@ -4,19 +4,20 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../config/theme';
-import { Button, Icon, ListRow, Sheet } from '../kit';
+import { Icon, ListRow, Sheet } from '../kit';
 import { ProcedureList } from './ProcedureList';
+import { SelectionSheetFooter, type SelectionSheetFooterProps } from './SelectionSheetFooter';
 
-interface ZoneListSheetProps {
+interface ZoneListSheetProps extends SelectionSheetFooterProps {
   visible: boolean;
   selections: readonly Choice[];
   onToggle(choice: Choice): void;
-  onClose(): void;
 }
 
 /** Selects regions by name: for screen readers, and for photos without contours. */
 export function ZoneListSheet({
   visible,
+  errorCode,
   selections,
   onToggle,
   onClose,
@@ -59,7 +60,7 @@ export function ZoneListSheet({
       title={t('zones.list')}
       subtitle={t('zones.pairedNote')}
       onClose={closeSheet}
-      footer={<Button label={t('common.done')} onPress={closeSheet} />}
+      footer={<SelectionSheetFooter errorCode={errorCode} onClose={closeSheet} />}
     >
       <View>{REGIONS.map(renderRegion)}</View>
     </Sheet>

@@ -8,15 +8,16 @@ import {
   type Region,
   type Size,
   type ZoneCode,
+  type ZonePolygons,
 } from '@semblante/domain';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { zoneShadow, zoneStyles } from '../../config/zones';
-import { useZonePolygons } from '../../hooks/zones/useZonePolygons';
 
 interface ZoneOverlayProps {
   photo: FacePhoto;
+  polygons: ZonePolygons;
   selections: readonly Choice[];
   /** The region whose procedure sheet is open. */
   activeRegion?: Region | null;
@@ -30,16 +31,15 @@ function buildPathData(polygon: readonly Point[], { width, height }: Size): stri
 /** Draws the zone polygons. Render it as a child of the frontal `FramedPhoto`. */
 export const ZoneOverlay = memo(function ZoneOverlay({
   photo,
+  polygons,
   selections,
   activeRegion,
-}: ZoneOverlayProps): ReactElement | null {
+}: ZoneOverlayProps): ReactElement {
   const { width, height } = photo;
-  const polygons = useZonePolygons(photo);
   const paths = useMemo(
-    () => polygons && ZONE_CODES.map(code => buildPathData(polygons[code], { width, height })),
+    () => ZONE_CODES.map(code => buildPathData(polygons[code], { width, height })),
     [polygons, width, height],
   );
-  if (!paths) return null;
 
   const framing = standardFraming(photo);
   const frameHeight = framing.height * height;

@@ -1,8 +1,7 @@
-import { FRAME_ASPECT, type Angle, type Region } from '@semblante/domain';
+import type { Angle, Region } from '@semblante/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../config/theme';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { ZonePlan } from '../../hooks/zones/useZonePlan';
 import { useZonePolygons } from '../../hooks/zones/useZonePolygons';
@@ -23,8 +22,10 @@ interface ZonePlannerProps {
 export function ZonePlanner({ plan, onBack }: ZonePlannerProps): ReactElement {
   const { t } = useTranslation();
   const { captures, selections } = plan.session;
-  const hasZones = useZonePolygons(captures.frontal) !== null;
-  const [viewport, onLayout] = useMeasuredSize();
+  const polygons = useZonePolygons(captures.frontal);
+  const [viewport, onViewportLayout] = useMeasuredSize();
+  const [footerSize, onFooterLayout] = useMeasuredSize();
+  const [sheetSize, onSheetLayout] = useMeasuredSize();
   const [isRotateMode, setIsRotateMode] = useState(false);
   const [openSheet, setOpenSheet] = useState<'procedures' | 'list' | 'retake' | null>(null);
   // Not reset on close, because the sheet still renders it during the fade-out.
@@ -39,11 +40,17 @@ export function ZonePlanner({ plan, onBack }: ZonePlannerProps): ReactElement {
     closeSheet();
     plan.retakePhoto(angle);
   };
-  const sheetProps = { selections, onToggle: plan.toggleSelection, onClose: closeSheet };
-  const selectionHint = t(hasZones ? 'zones.hint' : 'zones.listHint');
+  const sheetProps = {
+    selections,
+    errorCode: plan.toggleErrorCode,
+    onToggle: plan.toggleSelection,
+    onClose: closeSheet,
+  };
+  const sheetOverlap = Math.max(0, (sheetSize?.height ?? 0) - (footerSize?.height ?? 0));
+  const selectionHint = t(polygons ? 'zones.hint' : 'zones.listHint');
 
   return (
-    <Screen>
+    <Screen ground="photoGround">
       <TopBar title={t('zones.title')} subtitle={plan.patientName} onBack={onBack}>
         <RoundButton
           icon="camera-retake-outline"
@@ -60,47 +67,52 @@ export function ZonePlanner({ plan, onBack }: ZonePlannerProps): ReactElement {
         />
       </TopBar>
 
-      <View onLayout={onLayout} style={styles.viewport}>
-        <View style={[StyleSheet.absoluteFill, layout.center]}>
+      <View testID="zones-viewport" onLayout={onViewportLayout} style={layout.fill}>
+        <View style={StyleSheet.absoluteFill}>
           {viewport && isRotateMode && (
-            <RotateView
-              captures={captures}
-              selections={selections}
-              style={{ maxWidth: viewport.height * FRAME_ASPECT }}
-            />
+            <RotateView captures={captures} selections={selections} viewport={viewport} />
           )}
           {viewport && !isRotateMode && captures.frontal && (
             <ZoneMap
               frontal={captures.frontal}
+              polygons={polygons}
               selections={selections}
               activeRegion={openSheet === 'procedures' ? region : null}
               viewport={viewport}
+              bottomInset={sheetOverlap}
               onPressRegion={openRegion}
             />
           )}
         </View>
       </View>
 
-      <Footer>
-        {!hasZones && (
-          <Callout alert tone="caution" message={t('zones.unavailable')}>
-            <IconButton
-              icon="camera-retake-outline"
-              label={t('zones.retake.frontal')}
-              onPress={() => retakePhoto('frontal')}
-            />
-          </Callout>
-        )}
-        <SummaryBar
-          selections={selections}
-          hint={isRotateMode ? t('zones.rotate.hint') : selectionHint}
-          onOpenList={() => setOpenSheet('list')}
-          onOpenRegion={openRegion}
-        />
-        <PlanActions plan={plan} />
-      </Footer>
+      <View onLayout={onFooterLayout}>
+        <Footer>
+          {!polygons && !isRotateMode && (
+            <Callout alert tone="caution" message={t('zones.unavailable')}>
+              <IconButton
+                icon="camera-retake-outline"
+                label={t('zones.retake.frontal')}
+                onPress={() => retakePhoto('frontal')}
+              />
+            </Callout>
+          )}
+          <SummaryBar
+            selections={selections}
+            hint={isRotateMode ? t('zones.rotate.hint') : selectionHint}
+            onOpenList={() => setOpenSheet('list')}
+            onOpenRegion={openRegion}
+          />
+          <PlanActions plan={plan} />
+        </Footer>
+      </View>
 
-      <ProcedureSheet visible={openSheet === 'procedures'} region={region} {...sheetProps} />
+      <ProcedureSheet
+        visible={openSheet === 'procedures'}
+        region={region}
+        onLayout={onSheetLayout}
+        {...sheetProps}
+      />
       <ZoneListSheet visible={openSheet === 'list'} {...sheetProps} />
       <RetakeSheet
         visible={openSheet === 'retake'}
@@ -111,7 +123,3 @@ export function ZonePlanner({ plan, onBack }: ZonePlannerProps): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  viewport: { flex: 1, backgroundColor: colors.photoGround },
-});

@@ -48,6 +48,7 @@ export function useRotation(angleCount: number, initialIndex: number): Rotation 
   };
 
   const gesture = usePanGesture({
+    testID: 'rotate-pan',
     activeOffsetX: [-ACTIVE_OFFSET_X, ACTIVE_OFFSET_X],
     failOffsetY: [-FAIL_OFFSET_Y, FAIL_OFFSET_Y],
     onActivate: () => {

@@ -1,8 +1,10 @@
 import type { Angle, Choice } from '@semblante/domain';
+import { useState } from 'react';
+import { failureCodeOf } from '../../services/api/ApiError';
+import type { FailureCode } from '../../types/failure';
 import type { ScreenProps } from '../../types/navigation';
 import type { SessionView } from '../../types/session';
 import { useSaveSession } from '../projection/useSaveSession';
-import { useAttempt } from '../useAttempt';
 import { usePatient } from '../usePatient';
 import { useServices } from '../useServices';
 import { useSession } from '../useSession';
@@ -17,6 +19,7 @@ export interface ZonePlan {
   /** True when a projection for the current selections exists or is being generated. */
   hasProjection: boolean;
   isSaving: boolean;
+  toggleErrorCode: FailureCode | null;
   toggleSelection(choice: Choice): void;
   retakePhoto(angle: Angle): void;
   openProjection(): void;
@@ -33,7 +36,7 @@ export function useZonePlan(
   const { toggleChoice, generate } = useSessionActions();
   const { save, saving } = useSaveSession(sessionId);
   const { haptics } = useServices();
-  const attempt = useAttempt();
+  const [toggleErrorCode, setToggleErrorCode] = useState<FailureCode | null>(null);
   if (!session) return null;
 
   const isDraft = session.place === 'draft';
@@ -47,10 +50,12 @@ export function useZonePlan(
     canGenerate: isDraft && !saving && session.selections.length > 0,
     hasProjection,
     isSaving: saving,
+    toggleErrorCode,
     saveSession: save,
     toggleSelection(choice) {
       haptics.play('light');
-      void attempt(() => toggleChoice(sessionId, choice));
+      setToggleErrorCode(null);
+      toggleChoice(sessionId, choice).catch(error => setToggleErrorCode(failureCodeOf(error)));
     },
     retakePhoto: angle => navigation.navigate('Capture', { sessionId, angle }),
     openProjection() {
