@@ -10,6 +10,8 @@ import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
 import type { Stack } from '../stack';
 
+type ServerAddress = Pick<Stack, 'origin' | 'ca'>;
+
 export interface SeededAccount extends Credentials {
   /** An API client authenticated as this practitioner. */
   http: AxiosInstance;
@@ -17,23 +19,33 @@ export interface SeededAccount extends Credentials {
   createPatient(fields: PatientChanges): Promise<string>;
 }
 
+/** Posts `body` to `authPath` and returns a client that sends the resulting access token. */
+export async function createAuthenticatedClient(
+  { origin, ca }: ServerAddress,
+  authPath: '/auth/login' | '/auth/register',
+  body: Credentials | Registration,
+): Promise<AxiosInstance> {
+  const http = axios.create({ baseURL: origin, httpsAgent: new Agent({ ca }), proxy: false });
+  const response = await http.post<SignedIn>(authPath, body);
+  http.defaults.headers.common.Authorization = `Bearer ${response.data.accessToken}`;
+  return http;
+}
+
 /** Registers through the API, so that seeded data passes the same validation as user input. */
 export async function seedAccount(
-  { origin, ca }: Pick<Stack, 'origin' | 'ca'>,
+  server: ServerAddress,
   credentials: Credentials = {
     email: `${randomUUID().slice(0, 8)}@example.com`,
     password: randomUUID(),
   },
 ): Promise<SeededAccount> {
-  const http = axios.create({ baseURL: origin, httpsAgent: new Agent({ ca }), proxy: false });
-  const { data } = await http.post<SignedIn>('/auth/register', {
+  const http = await createAuthenticatedClient(server, '/auth/register', {
     ...credentials,
     name: 'Sample Practitioner',
     profession: 'dermatologist',
     locale: 'system',
     lgpdConsentVersion: CONSENT_VERSION,
-  } satisfies Registration);
-  http.defaults.headers.common.Authorization = `Bearer ${data.accessToken}`;
+  });
 
   return {
     ...credentials,
