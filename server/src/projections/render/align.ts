@@ -21,6 +21,8 @@ const SETTLED_CELLS = 0.02;
 const DETAIL_RADIUS = 4;
 /** A difference of this many levels counts half: it is more likely an edit than a drift. */
 const OUTLIER_LEVELS = 12;
+/** Flatter cells, such as a plain background, do not constrain the drift and are skipped. */
+const MIN_SQUARED_GRADIENT = 1;
 
 /** Resamples `grid` with the inverse of `drift`. Cells that map outside `grid` are NaN. */
 export function undoDrift(grid: Grid, drift: Drift): Grid {
@@ -51,21 +53,24 @@ function detailOf(grid: Grid): Grid {
   return gridOf(grid.side, cell => grid.values[cell] - lighting[cell]);
 }
 
-/** One Gauss-Newton step: the shift and growth, in cells, that are still between the two. */
-async function remainder(sent: Grid, reply: Grid, anchor: Grid): Promise<number[]> {
-  const { side, values } = sent;
+/** One Gauss-Newton step: the residual x and y shift, then x and y scale, all in cells. */
+async function solveAlignmentStep(input: Grid, output: Grid, anchor: Grid): Promise<number[]> {
+  const { side, values } = input;
   const fit = new LeastSquares(5);
   const { features } = fit;
   await eachRow(1, side - 1, y => {
     for (let x = 1, cell = y * side + 1; x < side - 1; x += 1, cell += 1) {
-      const difference = reply.values[cell] - values[cell];
+      const gradientX = (values[cell + 1] - values[cell - 1]) / 2;
+      const gradientY = (values[cell + side] - values[cell - side]) / 2;
+      if (gradientX * gradientX + gradientY * gradientY < MIN_SQUARED_GRADIENT) continue;
+      const difference = output.values[cell] - values[cell];
       const weight = anchor.values[cell] / (1 + (difference * difference) / OUTLIER_LEVELS ** 2);
       if (!(weight > 0)) continue;
-      features[0] = (values[cell + 1] - values[cell - 1]) / 2;
-      features[1] = (values[cell + side] - values[cell - side]) / 2;
-      features[2] = features[0] * ((x + 0.5) / side - 0.5);
-      features[3] = features[1] * ((y + 0.5) / side - 0.5);
-      // Takes up a change of contrast.
+      features[0] = gradientX;
+      features[1] = gradientY;
+      features[2] = gradientX * ((x + 0.5) / side - 0.5);
+      features[3] = gradientY * ((y + 0.5) / side - 0.5);
+      // Absorbs a change of contrast; its coefficient is discarded.
       features[4] = values[cell];
       fit.add(difference, weight);
     }
@@ -82,7 +87,7 @@ async function measureDrift(sent: Grid, reply: Grid, anchor: Grid): Promise<Drif
       : NO_DRIFT;
   const [sentDetail, replyDetail] = [sent, reply].map(detailOf);
   for (let step = 0; step < MOST_STEPS; step += 1) {
-    const cells = await remainder(sentDetail, undoDrift(replyDetail, drift), anchor);
+    const cells = await solveAlignmentStep(sentDetail, undoDrift(replyDetail, drift), anchor);
     const [shiftX, shiftY, growX, growY] = cells.map(count => count / side);
     drift = {
       shiftX: drift.shiftX - shiftX * drift.scaleX,

@@ -4,8 +4,15 @@ import type { Grid } from './grid';
 import { LeastSquares } from './LeastSquares';
 import type { Patch } from './patch';
 
-/** One channel's coefficients for red, green, blue, a constant, x and y. */
-type ColourCorrection = Float64Array;
+/** The levels to add to one channel, as a linear function of a pixel's colour and position. */
+interface ColourCorrection {
+  redWeight: number;
+  greenWeight: number;
+  blueWeight: number;
+  constant: number;
+  xWeight: number;
+  yWeight: number;
+}
 
 const COEFFICIENT_COUNT = 6;
 /** Scales the constant and position features like a colour, so that damping affects all equally. */
@@ -16,18 +23,18 @@ const OUTLIER_RESIDUAL = 3;
 const ITERATION_COUNT = 3;
 const SAMPLE_STRIDE = 2;
 
-/** The levels to add to one channel. `x` and `y` are normalized to the crop. */
-function getChannelOffset(
-  correction: ColourCorrection,
-  red: number,
-  green: number,
-  blue: number,
-  x: number,
-  y: number,
-): number {
-  const colourTerm = correction[0] * red + correction[1] * green + correction[2] * blue;
-  const positionTerm = correction[3] + correction[4] * (x - 0.5) + correction[5] * (y - 0.5);
-  return colourTerm + FEATURE_SCALE * positionTerm;
+/** `x` and `y` are normalized to the crop. */
+function getPositionOffset(correction: ColourCorrection, x: number, y: number): number {
+  const { constant, xWeight, yWeight } = correction;
+  return FEATURE_SCALE * (constant + xWeight * (x - 0.5) + yWeight * (y - 0.5));
+}
+
+function getDotProduct(coefficients: number[], features: Float64Array): number {
+  let sum = 0;
+  for (let index = 0; index < features.length; index += 1) {
+    sum += coefficients[index] * features[index];
+  }
+  return sum;
 }
 
 /** Iteratively reweighted least squares, from `output[channel]` to `expected`. */
@@ -38,7 +45,7 @@ async function fitChannel(
   { side, values: weights }: Grid,
 ): Promise<ColourCorrection> {
   const [red, green, blue] = output.map(grid => grid.values);
-  const correction = new Float64Array(COEFFICIENT_COUNT);
+  let coefficients: number[] = [];
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     const fit = new LeastSquares(COEFFICIENT_COUNT);
     const { features } = fit;
@@ -51,21 +58,21 @@ async function fitChannel(
         if (!isUsable) continue;
         const x = (column + 0.5) / side;
         const y = (row + 0.5) / side;
-        const difference = expected.values[cell] - output[channel].values[cell];
-        const predicted = getChannelOffset(correction, red[cell], green[cell], blue[cell], x, y);
-        const residual = iteration === 0 ? 0 : difference - predicted;
         features[0] = red[cell];
         features[1] = green[cell];
         features[2] = blue[cell];
         features[3] = FEATURE_SCALE;
         features[4] = FEATURE_SCALE * (x - 0.5);
         features[5] = FEATURE_SCALE * (y - 0.5);
+        const difference = expected.values[cell] - output[channel].values[cell];
+        const residual = iteration === 0 ? 0 : difference - getDotProduct(coefficients, features);
         fit.add(difference, weights[cell] / (1 + (residual * residual) / OUTLIER_RESIDUAL ** 2));
       }
     });
-    correction.set(fit.solve(DAMPING));
+    coefficients = fit.solve(DAMPING);
   }
-  return correction;
+  const [redWeight, greenWeight, blueWeight, constant, xWeight, yWeight] = coefficients;
+  return { redWeight, greenWeight, blueWeight, constant, xWeight, yWeight };
 }
 
 /**
@@ -83,26 +90,35 @@ export function fitColourCorrections(
   );
 }
 
-/** Corrects `patch` in place. `cropSide` is in pixels of the photo. */
-export function applyColourCorrections(
+/** Returns a corrected copy of `patch`. `cropSide` is in pixels of the photo. */
+export async function applyColourCorrections(
   patch: Patch,
   cropSide: number,
   corrections: ColourCorrection[],
-): Promise<void> {
-  const channelCount = CHANNELS;
-  const { data, width, height } = patch;
-  const pixels = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
-  return eachRow(0, height, row => {
-    const y = (patch.y + row) / cropSide;
+): Promise<Patch> {
+  const corrected = new Uint8ClampedArray(patch.data.length);
+
+  function correctRow(row: number, channel: number): void {
+    const channelCount = CHANNELS;
+    const { data, width } = patch;
+    const { redWeight, greenWeight, blueWeight, xWeight } = corrections[channel];
+    const offsetPerColumn = (FEATURE_SCALE * xWeight) / cropSide;
+    const rowOffset = getPositionOffset(
+      corrections[channel],
+      patch.x / cropSide,
+      (patch.y + row) / cropSide,
+    );
     for (let column = 0; column < width; column += 1) {
-      const x = (patch.x + column) / cropSide;
       const index = (row * width + column) * channelCount;
-      const red = pixels[index];
-      const green = pixels[index + 1];
-      const blue = pixels[index + 2];
-      for (let channel = 0; channel < channelCount; channel += 1) {
-        pixels[index + channel] += getChannelOffset(corrections[channel], red, green, blue, x, y);
-      }
+      const colourOffset =
+        redWeight * data[index] + greenWeight * data[index + 1] + blueWeight * data[index + 2];
+      corrected[index + channel] =
+        data[index + channel] + colourOffset + rowOffset + offsetPerColumn * column;
     }
+  }
+
+  await eachRow(0, patch.height, row => {
+    for (let channel = 0; channel < corrections.length; channel += 1) correctRow(row, channel);
   });
+  return { ...patch, data: Buffer.from(corrected.buffer) };
 }

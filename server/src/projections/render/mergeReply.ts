@@ -59,8 +59,8 @@ export async function mergeReply(
   const patch = await extractPatch(output, drift, masks.blend, crop.area, photo);
   const merged = { ...photo, data: Buffer.from(photo.data) };
   if (patch) {
-    await applyColourCorrections(patch, crop.area.width, corrections);
-    await blendPatch(merged, patch, masks.blend, crop.area);
+    const correctedPatch = await applyColourCorrections(patch, crop.area.width, corrections);
+    await blendPatch(merged, correctedPatch, masks.blend, crop.area);
   }
   return merged;
 }
