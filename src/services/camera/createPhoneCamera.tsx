@@ -14,45 +14,51 @@ import { savePhoto } from './savePhoto';
 import { useBackCamera } from './useBackCamera';
 import { useFaceOutput } from './useFaceOutput';
 
-/** Makes the practitioner stand back: from close up, the nose looks wider than it is. */
+/** Increases the working distance: at close range, perspective widens the nose. */
 const PORTRAIT_ZOOM = 2;
 
 const PHOTO_OUTPUT: Partial<PhotoOutputOptions> = {
-  // The smallest 3:4 size above what is stored, so the quickest to decode.
+  // The smallest 3:4 resolution above `LIMITS.photoLongSide`, to minimize decoding time.
   targetResolution: CommonResolutions.QHD_4_3,
   // The default is HEIC on iOS.
   containerFormat: 'jpeg',
   quality: 0.95,
 };
 
-// The shutter's sound stays on: it tells the patient, who cannot see the screen, when to turn.
+// The shutter sound stays enabled: it is the cue for the patient, who cannot see the screen.
 const PHOTO_SETTINGS: CapturePhotoSettings = { flashMode: 'off' };
 
 export function createPhoneCamera(files: Pick<FileStore, 'uri'>): Camera {
   const readStill = createStillReader();
-  const pathOf = (file: string): string => files.uri(file).replace('file://', '');
+  const getAbsolutePath = (file: string): string => files.uri(file).replace('file://', '');
 
   function Viewfinder(props: ViewfinderProps): ReactElement | null {
     const { ref, active, onFaces, onFault, onResumed } = props;
     const device = useBackCamera(onFault);
     const photoOutput = usePhotoOutput(PHOTO_OUTPUT);
     const faceOutput = useFaceOutput({ onFaces, onFault });
-    const [running, setRunning] = useState(false);
+    const [isPreviewRunning, setIsPreviewRunning] = useState(false);
 
     useImperativeHandle(
       ref,
       () => ({
         async takeStill({ photo, thumbnail }, options) {
-          const taken = await photoOutput.capturePhoto(PHOTO_SETTINGS, {});
-          const size = await savePhoto(taken, {
-            photo: pathOf(photo),
-            thumbnail: pathOf(thumbnail),
+          const capturedPhoto = await photoOutput.capturePhoto(PHOTO_SETTINGS, {});
+          const size = await savePhoto(capturedPhoto, {
+            photo: getAbsolutePath(photo),
+            thumbnail: getAbsolutePath(thumbnail),
           });
           return { ...size, ...readStill(files.uri(photo), options) };
         },
       }),
       [photoOutput],
     );
+
+    function handlePreviewStarted(): void {
+      setIsPreviewRunning(true);
+      // A session that was stopped during an interruption may never report the interruption's end.
+      onResumed();
+    }
 
     if (!device) return null;
     return (
@@ -61,16 +67,18 @@ export function createPhoneCamera(files: Pick<FileStore, 'uri'>): Camera {
         device={device}
         isActive={active}
         outputs={[photoOutput, faceOutput]}
-        // The photo chooses the sensor's format, so that the preview shows what it will hold.
+        // `photoOutput` selects the sensor format, so preview and photo share a field of view.
         constraints={[{ resolutionBias: photoOutput }]}
+        // The default on Android, a SurfaceView, does not support layering or transparency.
+        implementationMode="compatible"
         mirrorMode="off"
         orientationSource="interface"
-        // Android refuses a zoom until the camera is open, and forgets it when the camera closes.
-        zoom={running ? Math.min(PORTRAIT_ZOOM, device.maxZoom) : undefined}
+        // Android rejects `zoom` until the camera is open, and resets it when the camera closes.
+        zoom={isPreviewRunning ? Math.min(PORTRAIT_ZOOM, device.maxZoom) : undefined}
         // Without this, iOS mutes haptics while the camera runs.
         allowHapticsAndSystemSoundsPlayback
-        onPreviewStarted={() => setRunning(true)}
-        onPreviewStopped={() => setRunning(false)}
+        onPreviewStarted={handlePreviewStarted}
+        onPreviewStopped={() => setIsPreviewRunning(false)}
         onError={() => onFault('failed')}
         onInterruptionStarted={() => onFault('interrupted')}
         onInterruptionEnded={onResumed}
