@@ -10,7 +10,7 @@ interface CameraControlsProps {
 
 export function CameraControls({ settings, analyser }: CameraControlsProps): ReactElement {
   const source = useSetting(settings, 'source');
-  const losesFace = useSetting(settings, 'losesFace');
+  const simulatesFaceLoss = useSetting(settings, 'simulatesFaceLoss');
   return (
     <fieldset>
       <legend>Camera</legend>
@@ -32,36 +32,58 @@ export function CameraControls({ settings, analyser }: CameraControlsProps): Rea
       <label>
         <input
           type="checkbox"
-          checked={losesFace}
-          onChange={event => settings.set({ losesFace: event.target.checked })}
+          checked={simulatesFaceLoss}
+          onChange={event => settings.set({ simulatesFaceLoss: event.target.checked })}
         />
         Loses the face at {LOST_AT_DEG}°
       </label>
+      <ErrorSelect settings={settings} />
     </fieldset>
   );
 }
 
+function ErrorSelect({ settings }: Pick<CameraControlsProps, 'settings'>): ReactElement {
+  const simulatedError = useSetting(settings, 'simulatedError');
+  return (
+    <label>
+      Simulated error
+      <select
+        value={simulatedError}
+        onChange={event =>
+          settings.set({ simulatedError: event.target.value as CameraSettings['simulatedError'] })
+        }
+      >
+        <option value="none">None</option>
+        <option value="noCamera">No camera</option>
+        <option value="interrupted">Interruption</option>
+        <option value="failed">Camera error</option>
+        <option value="storageFull">Full disk</option>
+      </select>
+    </label>
+  );
+}
+
 function TurnControl({ settings }: Pick<CameraControlsProps, 'settings'>): ReactElement {
-  const turnDeg = useSetting(settings, 'turnDeg');
+  const manualYawDeg = useSetting(settings, 'manualYawDeg');
   return (
     <>
       <label>
         <input
           type="checkbox"
-          checked={turnDeg === null}
-          onChange={event => settings.set({ turnDeg: event.target.checked ? null : 0 })}
+          checked={manualYawDeg === null}
+          onChange={event => settings.set({ manualYawDeg: event.target.checked ? null : 0 })}
         />
         Turns by herself
       </label>
       <label>
-        Head turn{turnDeg !== null && `: ${turnDeg}°`}
+        Head turn{manualYawDeg !== null && `: ${manualYawDeg}°`}
         <input
           type="range"
           min={-90}
           max={90}
           step={TURN_STEP_DEG}
-          value={turnDeg ?? 0}
-          onInput={event => settings.set({ turnDeg: event.currentTarget.valueAsNumber })}
+          value={manualYawDeg ?? 0}
+          onInput={event => settings.set({ manualYawDeg: event.currentTarget.valueAsNumber })}
         />
       </label>
     </>

@@ -29,7 +29,7 @@ export function createAnalyser(files: BrowserFiles, settings: SettingsStore): An
   }
 
   const notLost = (face: DetectedFace): boolean =>
-    !settings.get().losesFace || Math.abs(face.yawDeg) < LOST_AT_DEG;
+    !settings.get().simulatesFaceLoss || Math.abs(face.yawDeg) < LOST_AT_DEG;
 
   return {
     readLive: async frame => (await facesIn(frame)).filter(notLost),

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { ApiError } from '../../../src/services/api/ApiError';
 import type { Camera, ViewfinderProps } from '../../../src/services/camera/Camera';
 import type { Analyser } from './analyser';
 import { paint, type Frame, type FrameSource } from './frames';
@@ -7,70 +8,82 @@ import { loadSamplePatient, samplePatientSource } from './samplePatientSource';
 import { useSetting, type SettingsStore } from './settings';
 import { webcamSource } from './webcamSource';
 
-const SHOWN_LONG_SIDE = 1200;
-/** The detector shares the page's thread, so the screen gets this long between frames. */
-const REST_MS = 30;
+const PREVIEW_LONG_SIDE = 1200;
+/** The detector runs on the main thread, so the loop yields for this long between frames. */
+const FRAME_DELAY_MS = 30;
 
 export function createViewfinder(
   analyser: Analyser,
   settings: SettingsStore,
 ): Camera['Viewfinder'] {
-  const samplePatient = loadSamplePatient();
-  const open = {
-    sample: async () => samplePatientSource(await samplePatient, settings),
+  const sampleImagesPromise = loadSamplePatient();
+  const sourceFactories = {
+    sample: async () => samplePatientSource(await sampleImagesPromise, settings),
     photos: async () => photoFilesSource(settings),
     webcam: webcamSource,
   };
 
-  return function Viewfinder({ ref, active, angle, ...on }: ViewfinderProps): ReactElement {
-    const kind = useSetting(settings, 'source');
-    const screen = useRef<HTMLCanvasElement>(null);
-    const shown = useRef<Frame | null>(null);
-    const nextFrame = useEffectEvent((source: FrameSource) => source.next(angle));
-    const onFaces = useEffectEvent(on.onFaces);
-    const onFault = useEffectEvent(on.onFault);
+  return function Viewfinder({ ref, active, angle, ...handlers }: ViewfinderProps): ReactElement {
+    const sourceName = useSetting(settings, 'source');
+    const simulatedError = useSetting(settings, 'simulatedError');
+    const cameraError =
+      simulatedError === 'none' || simulatedError === 'storageFull' ? null : simulatedError;
+    const canvasRef = useRef<HTMLCanvasElement>(null);
+    const frameRef = useRef<Frame | null>(null);
+    const getNextFrame = useEffectEvent((source: FrameSource) => source.next(angle));
+    const onFaces = useEffectEvent(handlers.onFaces);
+    const onFault = useEffectEvent(handlers.onFault);
+    const onResumed = useEffectEvent(handlers.onResumed);
 
     useImperativeHandle(ref, () => ({
       async takeStill(paths, options) {
-        if (!shown.current) throw new Error('The camera shows nothing');
-        return analyser.takeStill(shown.current, paths, options);
+        if (simulatedError === 'storageFull') throw new ApiError('storage_failed');
+        if (!frameRef.current) throw new Error(`takeStill: source "${sourceName}" has no frame`);
+        return analyser.takeStill(frameRef.current, paths, options);
       },
     }));
 
     useEffect(() => {
-      const canvas = screen.current;
-      if (!active || !canvas) return undefined;
-      let running = true;
+      if (cameraError) onFault(cameraError);
+      else onResumed();
+    }, [cameraError]);
+
+    useEffect(() => {
+      const canvas = canvasRef.current;
+      if (!active || cameraError || !canvas) return undefined;
+      let isRunning = true;
       let source: FrameSource | undefined;
 
-      const show = (frame: Frame | null): void => {
-        const changed = frame !== shown.current || frame instanceof HTMLVideoElement;
-        if (frame && changed) paint(frame, SHOWN_LONG_SIDE, canvas);
+      const drawFrame = (frame: Frame | null): void => {
+        const hasChanged = frame !== frameRef.current || frame instanceof HTMLVideoElement;
+        if (frame && hasChanged) paint(frame, PREVIEW_LONG_SIDE, canvas);
         canvas.hidden = !frame;
-        shown.current = frame;
+        frameRef.current = frame;
       };
 
-      async function run(): Promise<void> {
-        source = await open[kind]();
-        while (running) {
-          const frame = await nextFrame(source);
-          show(frame);
+      async function runFrameLoop(): Promise<void> {
+        source = await sourceFactories[sourceName]();
+        while (isRunning) {
+          const frame = await getNextFrame(source);
+          drawFrame(frame);
           const faces = frame ? await analyser.readLive(frame) : [];
-          if (running) onFaces(faces);
-          await new Promise(resolve => setTimeout(resolve, REST_MS));
+          if (isRunning) onFaces(faces);
+          await new Promise(resolve => setTimeout(resolve, FRAME_DELAY_MS));
         }
       }
 
-      run()
+      runFrameLoop()
         .catch((error: Error) => {
-          if (running) onFault(error.name === 'NotFoundError' ? 'noCamera' : 'failed');
+          if (isRunning) onFault(error.name === 'NotFoundError' ? 'noCamera' : 'failed');
         })
         .finally(() => source?.close?.());
       return () => {
-        running = false;
+        isRunning = false;
       };
-    }, [active, kind]);
+    }, [active, sourceName, cameraError]);
 
-    return <canvas ref={screen} style={{ position: 'absolute', width: '100%', height: '100%' }} />;
+    return (
+      <canvas ref={canvasRef} style={{ position: 'absolute', width: '100%', height: '100%' }} />
+    );
   };
 }

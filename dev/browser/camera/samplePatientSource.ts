@@ -30,9 +30,9 @@ export function samplePatientSource(
   let turnedAt = performance.now();
   return {
     async next(angle) {
-      const { turnDeg } = settings.get();
-      if (turnDeg !== null) {
-        yawDeg = turnDeg;
+      const { manualYawDeg } = settings.get();
+      if (manualYawDeg !== null) {
+        yawDeg = manualYawDeg;
       } else if (performance.now() - turnedAt >= STEP_MS) {
         yawDeg += Math.sign(YAW_WINDOWS[angle].ideal - yawDeg) * TURN_STEP_DEG;
         turnedAt = performance.now();

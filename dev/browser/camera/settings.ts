@@ -1,12 +1,14 @@
 import { useSyncExternalStore } from 'react';
+import type { CameraFault } from '../../../src/services/camera/Camera';
 
 export interface CameraSettings {
   source: 'sample' | 'webcam' | 'photos';
-  /** The sample patient's yaw, or null while she turns to each step by herself. */
-  turnDeg: number | null;
+  /** While null, the sample patient turns to each step's angle automatically. */
+  manualYawDeg: number | null;
   photos: ChosenPhoto[];
-  /** As a phone's detector may. */
-  losesFace: boolean;
+  /** Simulates a detector that reports no face from `LOST_AT_DEG` up. */
+  simulatesFaceLoss: boolean;
+  simulatedError: CameraFault | 'storageFull' | 'none';
 }
 
 export interface ChosenPhoto {
@@ -22,17 +24,23 @@ export interface SettingsStore {
 }
 
 export function createSettings(): SettingsStore {
-  let settings: CameraSettings = { source: 'sample', turnDeg: null, photos: [], losesFace: false };
-  const changes = new EventTarget();
+  let settings: CameraSettings = {
+    source: 'sample',
+    manualYawDeg: null,
+    photos: [],
+    simulatesFaceLoss: false,
+    simulatedError: 'none',
+  };
+  const eventTarget = new EventTarget();
   return {
     get: () => settings,
-    set(changed) {
-      settings = { ...settings, ...changed };
-      changes.dispatchEvent(new Event('change'));
+    set(changes) {
+      settings = { ...settings, ...changes };
+      eventTarget.dispatchEvent(new Event('change'));
     },
     subscribe(listener) {
-      changes.addEventListener('change', listener);
-      return () => changes.removeEventListener('change', listener);
+      eventTarget.addEventListener('change', listener);
+      return () => eventTarget.removeEventListener('change', listener);
     },
   };
 }
