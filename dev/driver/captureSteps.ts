@@ -10,13 +10,12 @@ export function getShutterButton(app: AppDriver): Locator {
 }
 
 export function getStepLabel(app: AppDriver, angle: Angle): Locator {
-  return app.getText(
-    app.t('capture.step', {
-      number: ANGLES.indexOf(angle) + 1,
-      total: ANGLES.length,
-      angle: app.t(`catalog.angles.${angle}`),
-    }),
-  );
+  const number = ANGLES.indexOf(angle) + 1;
+  return app.getText(app.t('capture.step', { number, total: ANGLES.length }));
+}
+
+export function getAutoCaptureSwitch(app: AppDriver): Locator {
+  return app.page.getByRole('switch', { name: app.t('capture.auto.label') });
 }
 
 /** Navigates from Patient detail to the live camera, closing the preparation sheet if it opens. */

@@ -19,6 +19,7 @@ export const captureTheme = {
     shadowOpacity: 0.3,
   },
   tip: { strokeWidth: 4.5, badgeSize: 20, fillOpacity: 0.3 },
+  maxFrameHeight: 1100,
   vignetteOpacity: 0.7,
   ghostOpacity: 0.38,
   flashOpacity: 0.55,

@@ -34,7 +34,7 @@ export const ADVICE = {
   size: 0.25,
   /** As a share of the picture's height. */
   offCenter: 0.09,
-  pitchDeg: 8,
+  pitchDeg: 9,
   rollDeg: 5,
   /** Advice that is showing stays until its fault is under this share of the limit. */
   release: 0.8,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { captureTheme } from '../../config/captureTheme';
-import { space } from '../../config/theme';
+import { colors, space } from '../../config/theme';
 import type { CaptureController } from '../../hooks/capture/useCapture';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { usePreference } from '../../hooks/usePreference';
@@ -25,6 +25,7 @@ function getFrameStyle(container: Size): ViewStyle {
   const height = Math.min(
     container.height / HEAD_REGION.height,
     container.width / HEAD_REGION.width / FRAME_ASPECT,
+    captureTheme.maxFrameHeight,
   );
   const width = height * FRAME_ASPECT;
   return {
@@ -50,6 +51,7 @@ export function CameraPreview({ controller, hidden }: CameraPreviewProps): React
           <FramedPhoto capture={lastVisitCapture} variant="photo" style={styles.ghost} />
         )}
         <Vignette />
+        <View style={styles.edgeMask} />
         <GuideOutline guideStore={guideStore} angle={aim.angle} />
         <ShutterFlash isCapturing={shutter.isCapturing} />
       </View>
@@ -69,8 +71,16 @@ export function CameraPreview({ controller, hidden }: CameraPreviewProps): React
 }
 
 const styles = StyleSheet.create({
-  hidden: { position: 'absolute', opacity: 0, pointerEvents: 'none' },
-  frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  // Keeps a non-zero size, so that the native preview keeps its surface.
+  hidden: { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' },
+  frame: { position: 'absolute', pointerEvents: 'none' },
+  // Covers the row of camera pixels that pixel rounding leaves outside the vignette.
+  edgeMask: {
+    ...StyleSheet.absoluteFill,
+    margin: -1,
+    borderWidth: 2,
+    borderColor: colors.photoGround,
+  },
   ghost: {
     position: 'absolute',
     left: `${GUIDE_FRAMING.x * 100}%`,

@@ -11,6 +11,7 @@ import type { SessionView } from '../../types/session';
 import { Button, layout, Text } from '../kit';
 import { CaptionedIconButton } from './CaptionedIconButton';
 import { InstructionBanner } from './InstructionBanner';
+import { selectInstruction } from './instructionStyles';
 import { ShutterButton } from './ShutterButton';
 import { ThumbnailStrip } from './ThumbnailStrip';
 import { YawGauge } from './YawGauge';
@@ -30,8 +31,9 @@ export function CaptureControls({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [isAutoCaptureEnabled, setAutoCaptureEnabled] = usePreference('autoCapture');
-  const { guideStore, aim, steps, shutter } = controller;
+  const { guideStore, aim, steps, shutter, viewfinderProps } = controller;
   const fallback = useGuideSelector(guideStore, guide => guide.fallback);
+  const hasFace = useGuideSelector(guideStore, guide => selectInstruction(guide) !== 'oneFace');
   const isFallbackOffered = fallback === 'offered';
   const stepIndex = ANGLES.indexOf(aim.angle);
 
@@ -41,11 +43,16 @@ export function CaptureControls({
 
   return (
     <View style={[layout.column, styles.panel, { paddingBottom: Math.max(bottom, space.md) }]}>
-      <InstructionBanner guideStore={guideStore} angle={aim.angle} stepLabel={stepLabel} />
+      <InstructionBanner
+        guideStore={guideStore}
+        angle={aim.angle}
+        stepLabel={stepLabel}
+        isCameraActive={viewfinderProps.active}
+      />
       <View style={styles.gauge}>
-        {fallback === 'repeatTurn' ? (
+        {fallback !== 'none' && !hasFace ? (
           <Text variant="caption" color="textSoft" centered maxFontSizeMultiplier={1}>
-            {t('capture.fallback.repeatTurn')}
+            {t(`capture.fallback.${fallback}`)}
           </Text>
         ) : (
           <YawGauge guideStore={guideStore} aim={aim} />
@@ -98,5 +105,5 @@ export function CaptureControls({
 const styles = StyleSheet.create({
   panel: { gap: space.sm },
   gauge: { height: size.roundButton, justifyContent: 'center' },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 });

@@ -21,11 +21,9 @@ export function GuidedCapture({ session, retakeAngle, onClose }: GuidedCapturePr
   const controller = useCapture(session, retakeAngle);
   const { status, patientName, preparation, steps, shutter } = controller;
   const isReady = status === 'ready';
-  const stepLabel = t('capture.step', {
-    number: ANGLES.indexOf(steps.angle) + 1,
-    total: ANGLES.length,
-    angle: t(`catalog.angles.${steps.angle}`),
-  });
+  const angleName = t(`catalog.angles.${steps.angle}`);
+  const stepNumber = ANGLES.indexOf(steps.angle) + 1;
+  const stepText = t('capture.step', { number: stepNumber, total: ANGLES.length });
 
   return (
     <Screen ground="photoGround">
@@ -33,8 +31,8 @@ export function GuidedCapture({ session, retakeAngle, onClose }: GuidedCapturePr
         <View style={styles.header}>
           <TopBar
             closes
-            title={patientName}
-            subtitle={isReady ? stepLabel : undefined}
+            title={isReady ? angleName : patientName}
+            subtitle={isReady ? `${stepText} · ${patientName}` : undefined}
             onBack={onClose}
           >
             {isReady && (
@@ -56,7 +54,7 @@ export function GuidedCapture({ session, retakeAngle, onClose }: GuidedCapturePr
             <CaptureControls
               controller={controller}
               captures={session.captures}
-              stepLabel={stepLabel}
+              stepLabel={`${stepText}. ${angleName}`}
             />
           )}
           {status === 'loading' && <Spinner />}

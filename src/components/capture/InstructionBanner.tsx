@@ -13,12 +13,15 @@ interface InstructionBannerProps {
   angle: Angle;
   /** Announced before the first instruction of each step. */
   stepLabel: string;
+  /** Nothing is announced while this is false. */
+  isCameraActive: boolean;
 }
 
 export function InstructionBanner({
   guideStore,
   angle,
   stepLabel,
+  isCameraActive,
 }: InstructionBannerProps): ReactElement {
   const { t } = useTranslation();
   const instruction = useGuideSelector(guideStore, selectInstruction);
@@ -34,13 +37,13 @@ export function InstructionBanner({
   // The step and the instruction form one announcement, because a second would interrupt the first.
   const announcedStepRef = useRef('');
   useEffect(() => {
-    if (!isStoreCurrent) return;
+    if (!isCameraActive || !isStoreCurrent) return;
     const isNewStep = announcedStepRef.current !== stepLabel;
     announcedStepRef.current = stepLabel;
     AccessibilityInfo.announceForAccessibility(
       isNewStep ? `${stepLabel}. ${announcement}` : announcement,
     );
-  }, [isStoreCurrent, stepLabel, announcement]);
+  }, [isCameraActive, isStoreCurrent, stepLabel, announcement]);
 
   return (
     <View style={styles.container}>
@@ -60,7 +63,12 @@ export function InstructionBanner({
 
 const styles = StyleSheet.create({
   // A second text line overflows upward, so the instruction never resizes the camera preview.
-  container: { height: size.touch, alignItems: 'center', justifyContent: 'flex-end' },
+  container: {
+    height: size.touch,
+    marginHorizontal: -space.md,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   banner: {
     minHeight: size.touch,
     maxWidth: '100%',

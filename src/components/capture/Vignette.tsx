@@ -25,11 +25,18 @@ const VERTICAL_STOPS = [
   createStop(0.86, 0.8),
   createStop(0.97, 1),
 ];
+const HORIZONTAL_STOPS = [
+  createStop(0, 1),
+  createStop(0.1, 0),
+  createStop(0.9, 0),
+  createStop(1, 1),
+];
 
 /** Darkens the frame around the head, and behind the header and the controls for text contrast. */
 export function Vignette(): ReactElement {
   const radialId = useId();
   const verticalId = useId();
+  const horizontalId = useId();
   return (
     <OverlaySvg>
       <Defs>
@@ -45,9 +52,13 @@ export function Vignette(): ReactElement {
         <LinearGradient id={verticalId} x1="0" y1="0" x2="0" y2="1">
           {VERTICAL_STOPS}
         </LinearGradient>
+        <LinearGradient id={horizontalId} x1="0" y1="0" x2="1" y2="0">
+          {HORIZONTAL_STOPS}
+        </LinearGradient>
       </Defs>
       <Rect {...VIEW_BOX} fill={`url(#${radialId})`} />
       <Rect {...VIEW_BOX} fill={`url(#${verticalId})`} />
+      <Rect {...VIEW_BOX} fill={`url(#${horizontalId})`} />
     </OverlaySvg>
   );
 }

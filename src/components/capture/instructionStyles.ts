@@ -6,7 +6,7 @@ export const selectInstruction = (guide: Guide): Instruction => guide.caption.in
 
 export const INSTRUCTION_STYLES: Record<Instruction, { icon: IconName; color: ColorName }> = {
   starting: { icon: 'camera-outline', color: 'text' },
-  oneFace: { icon: 'face-recognition', color: 'text' },
+  oneFace: { icon: 'account-outline', color: 'text' },
   moreLeftCheek: { icon: 'arrow-left', color: 'amber' },
   lessRightCheek: { icon: 'arrow-left', color: 'amber' },
   moreRightCheek: { icon: 'arrow-right', color: 'amber' },

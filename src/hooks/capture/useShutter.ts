@@ -63,8 +63,10 @@ export function useShutter(options: ShutterOptions): ShutterController {
       onError('storageFailed');
       return;
     }
-    // A null ref means that unmounting the camera cancelled the capture, which is expected.
-    if (cameraRef.current) crashReports.report(error);
+    // Stopping the camera resets the guide and cancels the capture in flight, which is no error.
+    const wasCancelled = guideStore.getState().caption.instruction === 'starting';
+    if (wasCancelled) return;
+    crashReports.report(error);
     onError('failed');
   }
 

@@ -1,5 +1,5 @@
 export const capture = {
-  step: 'Step {{number}} of {{total}} · {{angle}}',
+  step: 'Step {{number}} of {{total}}',
   instructions: {
     starting: 'Starting the camera…',
     oneFace: 'Position one face in the guide',
@@ -19,8 +19,8 @@ export const capture = {
   },
   fallback: {
     capture: 'Take without angle check',
-    offered: 'You can take this photo without the angle check.',
-    repeatTurn: 'Lost the face? Turn back toward the camera, then turn again slowly.',
+    offered: 'The angle cannot be confirmed. Judge it by eye.',
+    repeatTurn: 'Lost the face? Turn back, then turn again slowly.',
   },
   gauge: 'Head turn. Aim for {{target}}',
   shutter: 'Take photo',
@@ -55,7 +55,7 @@ export const capture = {
     },
     noCamera: {
       title: 'No camera found',
-      message: 'Taking the photos needs a device with a back camera.',
+      message: 'The photos need a device with a back camera.',
     },
     interrupted: {
       title: 'The camera is paused',

@@ -1,7 +1,7 @@
 import type { capture as english } from '../en/capture';
 
 export const capture: typeof english = {
-  step: 'Paso {{number}} de {{total}} · {{angle}}',
+  step: 'Paso {{number}} de {{total}}',
   instructions: {
     starting: 'Iniciando la cámara…',
     oneFace: 'Coloca un solo rostro en la guía',
@@ -21,8 +21,8 @@ export const capture: typeof english = {
   },
   fallback: {
     capture: 'Tomar sin verificar el ángulo',
-    offered: 'Puedes tomar esta foto sin verificar el ángulo.',
-    repeatTurn: '¿Se perdió el rostro? Vuelve hacia la cámara y gira de nuevo, despacio.',
+    offered: 'Ángulo sin confirmar. Compruébalo a simple vista.',
+    repeatTurn: '¿Se perdió el rostro? Vuelve y gira de nuevo, despacio.',
   },
   gauge: 'Giro de la cabeza. Objetivo: {{target}}',
   shutter: 'Tomar foto',

@@ -1,7 +1,7 @@
 import type { capture as english } from '../en/capture';
 
 export const capture: typeof english = {
-  step: 'Etapa {{number}} de {{total}} · {{angle}}',
+  step: 'Etapa {{number}} de {{total}}',
   instructions: {
     starting: 'Iniciando a câmera…',
     oneFace: 'Posicione um só rosto no guia',
@@ -21,8 +21,8 @@ export const capture: typeof english = {
   },
   fallback: {
     capture: 'Tirar sem verificar o ângulo',
-    offered: 'Você pode tirar esta foto sem verificar o ângulo.',
-    repeatTurn: 'Perdeu o rosto? Volte para a câmera e vire de novo, devagar.',
+    offered: 'Ângulo não confirmado. Confira visualmente.',
+    repeatTurn: 'Perdeu o rosto? Volte e vire de novo, devagar.',
   },
   gauge: 'Giro da cabeça. Alvo: {{target}}',
   shutter: 'Tirar foto',
