@@ -42,7 +42,7 @@ export function PageScreen({
         style={layout.fill}
       >
         <TopBar onBack={onBack}>{controls}</TopBar>
-        <ScrollView keyboardShouldPersistTaps="handled" {...scrollViewProps}>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" {...scrollViewProps}>
           <View ref={contentRef} style={[layout.column, styles.content]}>
             <View style={styles.heading}>
               <Text role="heading" variant="title">
