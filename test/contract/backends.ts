@@ -1,4 +1,5 @@
 import { CONSENT_VERSION, type Credentials, type Registration } from '@semblante/domain';
+import type { ProjectionModel } from '../../server/src/projections/ProjectionModel';
 import type { ApiClient } from '../../src/services/api/ApiClient';
 import { createFakeServer } from '../support/fakeApi';
 import { createNodeApi } from '../support/nodeApi';
@@ -10,13 +11,15 @@ import {
   TEST_PASSWORD,
 } from '../support/testServer';
 
+type ModelBehaviour = 'succeed' | 'refuse' | 'fail';
+
 /** An `ApiClient` implementation under test, with the controls that the API does not expose. */
 export interface Backend {
   api: ApiClient;
   files: NodeFiles;
   createAccount(): Promise<Credentials>;
   getResetCode(email: string): Promise<string>;
-  setModelBehaviour(behaviour: 'succeed' | 'refuse' | 'fail'): void;
+  setModelBehaviour(behaviour: ModelBehaviour): void;
 }
 
 export function createRegistration(): Registration {
@@ -47,7 +50,17 @@ export function setUpFakeBackend(): Backend {
 }
 
 export function setUpRealBackend(): Backend {
-  const stack = setUpTestStack();
+  let modelBehaviour: ModelBehaviour = 'succeed';
+  // Returns its input, because the contract does not cover pixels and retouching them is slow.
+  const model: ProjectionModel = {
+    name: 'echo',
+    generative: false,
+    async edit(request) {
+      if (modelBehaviour === 'fail') throw new Error('modelBehaviour is "fail"');
+      return modelBehaviour === 'refuse' ? null : request.picture;
+    },
+  };
+  const stack = setUpTestStack({ model });
   const files = createNodeFiles();
   let api: ApiClient;
   beforeAll(() => {
@@ -67,7 +80,7 @@ export function setUpRealBackend(): Backend {
       return text.match(/\d{6,}/)![0];
     },
     setModelBehaviour(behaviour) {
-      stack.retoucher.behaviour = behaviour;
+      modelBehaviour = behaviour;
     },
   };
 }
