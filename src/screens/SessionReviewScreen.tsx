@@ -5,7 +5,7 @@ import { PresentButton } from '../components/compare/PresentButton';
 import { Button, Footer, layout, Screen, Section, Text } from '../components/kit';
 import { ReviewHeader } from '../components/review/ReviewHeader';
 import { ReviewSimulation } from '../components/review/ReviewSimulation';
-import { SessionGone } from '../components/review/SessionGone';
+import { SessionNotFound } from '../components/review/SessionNotFound';
 import { ShareFooter } from '../components/review/ShareFooter';
 import { UnsavedSessionNotice } from '../components/review/UnsavedSessionNotice';
 import { RotateView } from '../components/zones/RotateView';
@@ -25,7 +25,7 @@ export function SessionReviewScreen({
   const { confirmDeletion, isDeleting } = useDeleteSession(route.params.sessionId);
   const [scrollViewSize, onScrollViewLayout] = useMeasuredSize();
   const [isPresenting, setIsPresenting] = useState(false);
-  if (!session) return isDeleting ? null : <SessionGone onLeave={navigation.goBack} />;
+  if (!session) return isDeleting ? null : <SessionNotFound onBack={navigation.goBack} />;
 
   const { captures, selections, projection, patientId } = session;
   const comparisonProps = projection &&

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SessionGone } from '../components/review/SessionGone';
+import { SessionNotFound } from '../components/review/SessionNotFound';
 import { ConsentWithdrawn } from '../components/zones/ConsentWithdrawn';
 import { ZonePlanner } from '../components/zones/ZonePlanner';
 import { useZonePlan } from '../hooks/zones/useZonePlan';
@@ -9,7 +9,7 @@ export function ZonesScreen({ route, navigation }: ScreenProps<'Zones'>): ReactE
   const plan = useZonePlan(route.params.sessionId, navigation);
   const goBack = (): void => navigation.goBack();
 
-  if (!plan) return <SessionGone onLeave={goBack} />;
+  if (!plan) return <SessionNotFound onBack={goBack} />;
   if (plan.isConsentWithdrawn) {
     const { patientId } = plan.session;
     const editPatient = (): void => navigation.navigate('PatientForm', { patientId });
