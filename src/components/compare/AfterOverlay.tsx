@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { compare } from '../../config/compare';
-import { colors, radius, size, space } from '../../config/theme';
+import { colors, radius } from '../../config/theme';
 import { handleX } from '../../hooks/compare/divider';
 import type { Comparison } from '../../hooks/compare/useComparison';
 import { Icon, layout } from '../kit';
@@ -10,6 +10,7 @@ import { Icon, layout } from '../kit';
 interface AfterOverlayProps {
   comparison: Comparison;
   width: number;
+  handleTop: number;
   /** When false, `children` stay mounted so that the image can decode. */
   visible: boolean;
   children: ReactNode;
@@ -22,6 +23,7 @@ interface AfterOverlayProps {
 export function AfterOverlay({
   comparison,
   width,
+  handleTop,
   visible,
   children,
 }: AfterOverlayProps): ReactElement {
@@ -59,7 +61,7 @@ export function AfterOverlay({
         <View testID="comparison-divider" style={styles.line} />
         <Animated.View
           testID="comparison-handle"
-          style={[layout.center, styles.handle, handleStyle]}
+          style={[layout.center, styles.handle, { top: handleTop }, handleStyle]}
         >
           <Icon name="unfold-more-vertical" color="onAccent" />
         </Animated.View>
@@ -80,11 +82,9 @@ const styles = StyleSheet.create({
     // Keeps the line visible against a white wall.
     boxShadow: `0 0 2px ${colors.scrim}`,
   },
-  // Over the neck rather than the face, and above the controls in the bottom corners.
   handle: {
     position: 'absolute',
     left: -compare.handle / 2,
-    bottom: size.touch + space.lg,
     width: compare.handle,
     height: compare.handle,
     borderRadius: radius.pill,

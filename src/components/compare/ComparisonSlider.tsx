@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { compare } from '../../config/compare';
-import { colors, space } from '../../config/theme';
+import { colors, size, space } from '../../config/theme';
 import { MIDDLE } from '../../hooks/compare/divider';
 import { fitPhoto } from '../../hooks/compare/fit';
 import { glideDivider, glideZoom } from '../../hooks/compare/glide';
@@ -45,6 +45,14 @@ export interface ComparisonSliderProps {
   inScrollView?: boolean;
   /** Height of the controls that overlap the top of the slider. */
   topInset?: number;
+}
+
+/** In a shorter viewport, the position above the bottom controls overlaps the lips. */
+const MIN_HEIGHT_FOR_BOTTOM_HANDLE = 400;
+
+function getHandleTop(viewportHeight: number, labelTop: number): number {
+  if (viewportHeight < MIN_HEIGHT_FOR_BOTTOM_HANDLE) return labelTop - space.md;
+  return viewportHeight - size.touch - space.lg - compare.handle;
 }
 
 /** Before on the left, after on the right. Fills its parent unless that would crop the head. */
@@ -95,7 +103,12 @@ export function ComparisonSlider({
       <View style={[styles.viewport, fit.viewport]}>
         <View aria-hidden style={[StyleSheet.absoluteFill, styles.images]}>
           <PhotoPlane {...planeProps} layers={images.before} />
-          <AfterOverlay comparison={comparison} width={width} visible={isReady}>
+          <AfterOverlay
+            comparison={comparison}
+            width={width}
+            handleTop={getHandleTop(height, labelTop)}
+            visible={isReady}
+          >
             <PhotoPlane {...planeProps} layers={images.after} />
           </AfterOverlay>
         </View>

@@ -9,7 +9,7 @@ interface CollapsiblePanelProps {
   children: ReactNode;
 }
 
-/** In a shorter window, the expanded panel pushes the slider's handle over the face. */
+/** In a shorter window, the expanded panel leaves the face only half of the screen. */
 const MIN_WINDOW_HEIGHT_TO_EXPAND = 700;
 
 export function CollapsiblePanel({ title, children }: CollapsiblePanelProps): ReactElement {
