@@ -48,6 +48,18 @@ function drawMarkers({ image, crop }: ModelInput, photo: Raster) {
   return sharp(image).composite(markers).removeAlpha().png({ compressionLevel: 0 }).toBuffer();
 }
 
+/** Brightens reddish pixels only, which leaves the gray background unchanged. */
+async function lightenSkin(image: Buffer) {
+  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
+  const pixels = new Uint8ClampedArray(data);
+  for (let index = 0; index < data.length; index += 3) {
+    const redness = data[index] - data[index + 2];
+    if (redness <= 0) continue;
+    for (let channel = 0; channel < 3; channel += 1) pixels[index + channel] += redness / 4;
+  }
+  return sharp(pixels, { raw: info }).png({ compressionLevel: 0 }).toBuffer();
+}
+
 const getPixelCenter = ({ x, y }: Point) => ({ x: x + 0.5, y: y + 0.5 });
 
 function getMarkerOffset(photo: Raster, merged: Raster, polygon: Point[]) {
@@ -86,6 +98,23 @@ describe('on a 2048 px photo', () => {
 
     const offsets = POLYGONS.map(polygon => getMarkerOffset(photo, merged, polygon));
     expect(Math.max(...offsets)).toBeLessThanOrEqual(2);
+  });
+
+  it('aligns every zone within 2 px when the model returns a smaller JPEG', async () => {
+    const edited = await drawMarkers(input, photo);
+    const output = await sharp(edited).resize(768).jpeg({ quality: 95 }).toBuffer();
+
+    const merged = await input.mergeOutput(output);
+
+    const offsets = POLYGONS.map(polygon => getMarkerOffset(photo, merged, polygon));
+    expect(Math.max(...offsets)).toBeLessThanOrEqual(2);
+  });
+
+  it('restores the skin tone when the model lightens only the skin', async () => {
+    const merged = await input.mergeOutput(await lightenSkin(input.image));
+
+    const zonePixels = POLYGONS.flatMap(polygon => listPixelsInBounds(photo, polygon));
+    expect(getMeanDifference(photo, merged, zonePixels)).toBeLessThan(2);
   });
 });
 

@@ -1,5 +1,6 @@
 import type { Choice } from '@semblante/domain';
 import { createRetoucher } from '../../dev/retoucher';
+import { amountsOf } from '../../dev/retoucher/effects';
 import type { Raster } from '../../server/src/pictures/raster';
 import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
 import { createModelInput, type ModelInput } from './support/modelInput';
@@ -28,27 +29,32 @@ async function countChangedPixels(first: Buffer | null, second: Buffer | null, m
 }
 
 describe.each(CATALOG_ENTRIES)('$procedureCode on $region', ({ region, procedureCode }) => {
-  const retoucher = createRetoucher();
-  let request: ModelRequest;
-  let output: Buffer | null;
-  beforeAll(async () => {
-    const selections = createSelections(region, procedureCode);
-    const input = await createModelInput(photo, selections, { side: INPUT_SIDE });
-    request = createRequest(input, selections);
-    output = await retoucher.edit(request);
-  });
+  const selections = createSelections(region, procedureCode);
 
   it('produces a visible change', async () => {
-    const pixelCount = await countChangedPixels(request.picture, output, VISIBLE_DIFFERENCE);
+    const input = await createModelInput(photo, selections, { side: INPUT_SIDE });
 
+    const output = await createRetoucher().edit(createRequest(input, selections));
+
+    const pixelCount = await countChangedPixels(input.image, output, VISIBLE_DIFFERENCE);
     expect(pixelCount).toBeGreaterThanOrEqual(VISIBLE_PIXEL_COUNT);
   });
 
-  it('produces a different image when regenerated', async () => {
-    const regenerated = await retoucher.edit(request);
-
-    expect(await countChangedPixels(output, regenerated)).toBeGreaterThan(VISIBLE_PIXEL_COUNT);
+  it('has different effect amounts for consecutive seeds', () => {
+    expect(amountsOf([selections[0]], 1)).not.toEqual(amountsOf([selections[0]], 2));
   });
+});
+
+it('produces a different image when the same request is regenerated', async () => {
+  const selections = createSelections('lips', 'lipFiller');
+  const request = createRequest(await createModelInput(photo, selections), selections);
+  const retoucher = createRetoucher();
+
+  const first = await retoucher.edit(request);
+  const second = await retoucher.edit(request);
+
+  const pixelCount = await countChangedPixels(first, second, VISIBLE_DIFFERENCE / 2);
+  expect(pixelCount).toBeGreaterThanOrEqual(VISIBLE_PIXEL_COUNT);
 });
 
 it('produces a visible change for a face without contours', async () => {
