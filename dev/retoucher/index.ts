@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { ProjectionModel } from '../../server/src/projections/ProjectionModel';
 import { retouch } from './retouch';
 
-export interface Retoucher extends ProjectionModel {
+interface Retoucher extends ProjectionModel {
   behaviour: 'succeed' | 'refuse' | 'hang' | 'fail';
 }
 

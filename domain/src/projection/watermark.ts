@@ -8,7 +8,7 @@ export const WATERMARK_TEXT: Record<Language, string> = {
 };
 
 /** The mark's width over its height, in pixels. */
-export const WATERMARK_ASPECT = 6;
+const WATERMARK_ASPECT = 6;
 
 // Shares of the frame's width. Together under a half, so a centred slider shows the whole mark.
 const WIDTH_SHARE = 0.42;

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 const { floor, max, min } = Math;
 const CHANNEL_COUNT = 3;
 
-export interface Distortion {
+interface Distortion {
   /** In pixels of the distorted image. */
   shift: { x: number; y: number };
   /** Scale factors about the image center. */
