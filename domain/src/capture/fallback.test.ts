@@ -32,13 +32,19 @@ describe('the profile fallback', () => {
 
   it.each([
     { reason: 'the step is not a profile', angle: 'left34', yawsDeg: [-55] },
-    { reason: 'the yaw stayed below 45°', angle: 'leftProfile', yawsDeg: [-44] },
+    { reason: 'the yaw stayed below 25°', angle: 'leftProfile', yawsDeg: [-24] },
     { reason: 'the head turned to the wrong side', angle: 'leftProfile', yawsDeg: [55] },
     { reason: 'the reading had two faces', angle: 'leftProfile', yawsDeg: [-55, -55] },
   ] as const)('is not offered after a lost face when $reason', ({ angle, yawsDeg }) => {
     const simulator = new GuideSimulator(angle);
     simulator.streamReadings(createFaces(...yawsDeg), 3000);
-    simulator.streamReadings([], 3000);
+    simulator.streamReadings([], 10_000);
+    expect(simulator.observedFallbacks).not.toContain('offered');
+  });
+
+  it('is not offered while the face stays in view below 45°', () => {
+    const simulator = new GuideSimulator('leftProfile');
+    simulator.streamReadings(createFaces(-40), 10_000);
     expect(simulator.observedFallbacks).not.toContain('offered');
   });
 
@@ -91,6 +97,11 @@ describe('the profile fallback', () => {
 
     it('requests a second turn', () => {
       expect(simulator.guide.fallback).toBe('repeatTurn');
+    });
+
+    it('is offered once the step has lasted 6 s', () => {
+      simulator.streamReadings([], 3000);
+      expect(simulator.guide.fallback).toBe('offered');
     });
 
     it('is offered after the second turn passes 45°', () => {

@@ -27,6 +27,7 @@ export function updatePeakYaw(peak: PeakYaw | null, yawDeg: number, now: number)
 interface FallbackInput {
   angle: Angle;
   peakYaw: PeakYaw | null;
+  lastYawDeg: number;
   isShutterEnabled: boolean;
   /** The start of the step, or the last time that its angle was confirmed. */
   unconfirmedSince: number;
@@ -35,14 +36,23 @@ interface FallbackInput {
 }
 
 export function getFallback(previous: Fallback, input: FallbackInput, now: number): Fallback {
-  const { angle, peakYaw, isShutterEnabled, unconfirmedSince, faceMissingMs } = input;
+  const { angle, peakYaw, lastYawDeg, isShutterEnabled, unconfirmedSince, faceMissingMs } = input;
   if (!isProfile(angle)) return 'none';
-  if (!peakYaw || Math.sign(peakYaw.yawDeg) !== noseDirection(angle)) {
-    return faceMissingMs >= FALLBACK.repeatTurnTimeoutMs ? 'repeatTurn' : 'none';
-  }
-  const stalledMs = now - Math.max(peakYaw.reachedAt, unconfirmedSince);
-  const hasStalled = !isShutterEnabled && stalledMs >= FALLBACK.stallTimeoutMs;
-  const isFaceLost = faceMissingMs >= FALLBACK.faceLostTimeoutMs;
+
   // `offered` is sticky, so that its button does not disappear during a tap.
-  return previous === 'offered' || hasStalled || isFaceLost ? 'offered' : 'none';
+  const wasOffered = previous === 'offered';
+  const isFaceLost = faceMissingMs >= FALLBACK.faceLostTimeoutMs;
+
+  if (peakYaw && Math.sign(peakYaw.yawDeg) === noseDirection(angle)) {
+    const stalledMs = now - Math.max(peakYaw.reachedAt, unconfirmedSince);
+    const hasStalled = !isShutterEnabled && stalledMs >= FALLBACK.stallTimeoutMs;
+    return wasOffered || isFaceLost || hasStalled ? 'offered' : 'none';
+  }
+
+  // A detector that always loses the face before `FALLBACK.minYawDeg` must not block the step.
+  const hasTimedOut = now - unconfirmedSince >= FALLBACK.stepTimeoutMs;
+  const wasTurned = lastYawDeg * noseDirection(angle) >= FALLBACK.minYawAfterTimeoutDeg;
+  if (hasTimedOut && wasTurned && (wasOffered || isFaceLost)) return 'offered';
+
+  return faceMissingMs >= FALLBACK.repeatTurnTimeoutMs ? 'repeatTurn' : 'none';
 }

@@ -14,6 +14,8 @@ export interface Guide {
   /** Null unless the latest reading has exactly one face and has not expired. */
   face: DetectedFace | null;
   faceSeenAt: number;
+  /** The yaw at `faceSeenAt`, or 0 before the first face. */
+  lastYawDeg: number;
   /** The last time that the shutter had been enabled for at least `TIMING.holdMs`. */
   confirmedAt: number;
   caption: Caption;
@@ -28,6 +30,7 @@ export function createGuide(aim: Aim, now: number): Guide {
     startsAt: now,
     face: null,
     faceSeenAt: now,
+    lastYawDeg: 0,
     confirmedAt: now,
     caption: showCaption('starting', now),
     hold: null,
@@ -55,6 +58,7 @@ function updateDerivedState(guide: Guide, now: number): Guide {
   const fallbackInput = {
     angle: aim.angle,
     peakYaw,
+    lastYawDeg: guide.lastYawDeg,
     isShutterEnabled: isShutterEnabled(guide),
     unconfirmedSince: Math.max(guide.confirmedAt, startsAt),
     faceMissingMs: face ? 0 : now - Math.max(guide.faceSeenAt, startsAt),
@@ -83,7 +87,10 @@ export function applyReading(guide: Guide, faces: readonly DetectedFace[], now: 
   const isConfirmed = hold !== null && now - hold.openedAt >= TIMING.holdMs;
   const confirmedAt = isConfirmed ? now : guide.confirmedAt;
   const peakYaw = updatePeakYaw(guide.peakYaw, face.yawDeg, now);
-  return updateDerivedState({ ...guide, face, faceSeenAt: now, confirmedAt, hold, peakYaw }, now);
+  return updateDerivedState(
+    { ...guide, face, faceSeenAt: now, lastYawDeg: face.yawDeg, confirmedAt, hold, peakYaw },
+    now,
+  );
 }
 
 /** Advances the clock without a reading, expiring one that is older than `TIMING.staleMs`. */

@@ -59,4 +59,7 @@ export const FALLBACK = {
   stallTimeoutMs: 1500,
   faceLostTimeoutMs: 700,
   repeatTurnTimeoutMs: 2500,
+  stepTimeoutMs: 6000,
+  /** Replaces `minYawDeg` for a lost face once the step has lasted `stepTimeoutMs`. */
+  minYawAfterTimeoutDeg: 25,
 } as const;

@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
     width: `${GUIDE_FRAMING.width * 100}%`,
     height: `${GUIDE_FRAMING.height * 100}%`,
     opacity: captureTheme.ghostOpacity,
+    // Android applies `opacity` per draw call, so a background would darken the camera.
+    backgroundColor: 'transparent',
   },
   ghostSwitch: { position: 'absolute', top: 0, right: space.lg },
 });
