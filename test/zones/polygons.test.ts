@@ -24,7 +24,6 @@ import {
   projectPoint,
   PROPERTY_OPTIONS,
   SAMPLE_FACE,
-  type Pose,
 } from './faceArbitraries';
 
 function computePolygons(face: FaceContours, pose = DEFAULT_POSE) {
@@ -33,6 +32,10 @@ function computePolygons(face: FaceContours, pose = DEFAULT_POSE) {
 
 function findContainingZones(polygons: ZonePolygons, point: Point) {
   return ZONE_CODES.filter(code => containsPoint(polygons[code], point));
+}
+
+function containsAnyPoint(polygon: Point[], points: Point[]) {
+  return points.some(point => containsPoint(polygon, point));
 }
 
 function getOrientation(a: Point, b: Point, c: Point) {
@@ -50,78 +53,71 @@ function hasSelfIntersection(polygon: Point[]) {
   );
 }
 
-interface GeneratedFace {
-  face: FaceContours;
-  pose: Pose;
-  polygons: ZonePolygons;
-}
-
-function assertForAllFaces(assertFace: (generated: GeneratedFace) => void) {
-  const property = fc.property(faceArbitrary, poseArbitrary, (face, pose) => {
-    const polygons = computePolygons(face, pose);
-    expect(polygons).not.toBeNull();
-    assertFace({ face, pose, polygons: polygons! });
-  });
-  fc.assert(property, PROPERTY_OPTIONS);
+function generateFaces() {
+  const samples = fc.sample(fc.tuple(faceArbitrary, poseArbitrary), PROPERTY_OPTIONS);
+  return samples.map(([face, pose]) => ({ face, pose, polygons: computePolygons(face, pose)! }));
 }
 
 describe('zonePolygons, for any proportions and pose', () => {
+  const generatedFaces = generateFaces();
+
   it('returns 26 polygons', () => {
-    assertForAllFaces(({ polygons }) => expect(Object.keys(polygons)).toHaveLength(26));
+    for (const { polygons } of generatedFaces) expect(Object.keys(polygons)).toHaveLength(26);
   });
 
   it('returns polygons that the selections schema accepts', () => {
-    assertForAllFaces(({ polygons }) => {
+    for (const { polygons } of generatedFaces) {
       const selections = Object.values(PROCEDURES).flatMap(({ code, zoneCodes }) =>
         zoneCodes.map(zoneCode => ({ zoneCode, procedureCode: code, polygon: polygons[zoneCode] })),
       );
       expect(selectionsSchema.safeParse(selections).error).toBeUndefined();
-    });
+    }
   });
 
   it('returns no self-intersecting polygon', () => {
-    assertForAllFaces(({ polygons }) => {
+    for (const { polygons } of generatedFaces) {
       expect(ZONE_CODES.filter(code => hasSelfIntersection(polygons[code]))).toEqual([]);
-    });
+    }
   });
 
   it('puts no vertex inside another zone', () => {
-    assertForAllFaces(({ polygons }) => {
+    for (const { polygons } of generatedFaces) {
       for (const code of ZONE_CODES) {
-        const containingZones = polygons[code].flatMap(vertex =>
-          findContainingZones(polygons, vertex),
+        const otherCodes = ZONE_CODES.filter(otherCode => otherCode !== code);
+        const overlaps = otherCodes.filter(otherCode =>
+          containsAnyPoint(polygons[code], polygons[otherCode]),
         );
-        const overlaps = containingZones.filter(otherCode => otherCode !== code);
         expect({ code, overlaps }).toEqual({ code, overlaps: [] });
       }
-    });
+    }
   });
 
   it('covers no pupil and no point of an eye contour', () => {
-    assertForAllFaces(({ face, pose, polygons }) => {
+    for (const { face, pose, polygons } of generatedFaces) {
       const contours = projectFace(face, pose);
       const { left, right } = pupilsOf(contours);
       const eyePoints = [left, right, ...contours.leftEye, ...contours.rightEye];
       expect(eyePoints.flatMap(point => findContainingZones(polygons, point))).toEqual([]);
-    });
+    }
   });
 
   it("puts the patient's left zones to the right of their pairs in the image", () => {
     const leftZones = Object.values(ZONES).filter(zone => zone.side === 'left');
-    assertForAllFaces(({ polygons }) => {
+    for (const { polygons } of generatedFaces) {
       for (const { code, pairCode } of leftZones) {
         expect(centerOf(polygons[code]).x).toBeGreaterThan(centerOf(polygons[pairCode!]).x);
       }
-    });
+    }
   });
 
   it('follows the translation, scale and roll of the face', () => {
+    const defaultPolygons = computePolygons(SAMPLE_FACE)!;
     const property = fc.property(
       poseArbitrary,
       fc.record({ x: createRange(-1, 1), y: createRange(-1, 2) }),
       (pose, facePoint) => {
         const [expectedCode] = findContainingZones(
-          computePolygons(SAMPLE_FACE)!,
+          defaultPolygons,
           projectPoint(facePoint, DEFAULT_POSE),
         );
         fc.pre(expectedCode !== undefined);
@@ -142,10 +138,10 @@ describe('zonePolygons, for any proportions and pose', () => {
     ['chin', face => between(face.lowerLipBottom[4], face.oval[18], 0.6)],
     ['submental', face => ({ x: face.oval[18].x, y: face.oval[18].y + 0.1 })],
   ])('covers the %s landmark with that zone only', (expectedCode, getLandmark) => {
-    assertForAllFaces(({ face, pose, polygons }) => {
+    for (const { face, pose, polygons } of generatedFaces) {
       const landmark = projectPoint(getLandmark(face), pose);
       expect(findContainingZones(polygons, landmark)).toEqual([expectedCode]);
-    });
+    }
   });
 });
 

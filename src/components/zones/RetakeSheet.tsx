@@ -44,7 +44,9 @@ export function RetakeSheet({
               detail={capture && formatYaw(capture)}
               leading={
                 capture && (
-                  <FramedPhoto capture={capture} variant="thumbnail" style={styles.thumbnail} />
+                  <View aria-hidden>
+                    <FramedPhoto capture={capture} variant="thumbnail" style={styles.thumbnail} />
+                  </View>
                 )
               }
               trailing={<Icon name="camera-retake-outline" color="textFaint" />}
