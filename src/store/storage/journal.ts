@@ -1,4 +1,5 @@
 import type { Store } from '@reduxjs/toolkit';
+import partition from 'lodash-es/partition';
 import { ApiError } from '../../services/api/ApiError';
 import type { Services } from '../../services/Services';
 import { storageFailed } from '../failures';
@@ -8,7 +9,7 @@ import { rowsNotIn, type Table } from '../table';
 import { takeTurns } from '../turns';
 import type { Journal } from '../Workspace';
 import { encode, REMOVED } from './format';
-import { keyOf, TABLES, type Row, type Subject } from './keys';
+import { addressOf, keyOf, TABLES, type Row, type Subject } from './keys';
 
 type Entries = Record<string, string>;
 
@@ -16,6 +17,8 @@ interface Transaction {
   getEntries(): Entries;
   applyToStore(): void;
 }
+
+const isSessionKey = (key: string): boolean => addressOf(key).subject === 'sessions';
 
 /** Returns the storage entries that turn the persisted `before` into `after`. */
 function diffEntries(accountId: string, before: RootState, after: RootState): Entries {
@@ -54,22 +57,30 @@ export function openJournal(
     return store.getState();
   }
 
+  async function removeKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) await storage.removeMany(keys);
+  }
+
   async function writeBatch(entries: Entries): Promise<void> {
     const batch = { ...pendingEntries, ...entries };
-    const keys = Object.keys(batch);
-    if (keys.length === 0) return;
-    await storage.setMany(batch);
+    const removedKeys = Object.keys(batch).filter(key => batch[key] === REMOVED);
+    // Launch reads only the keys of sessions, so a `REMOVED` value would count as a session and
+    // retain its images. They are a cache, so removing them before the batch loses nothing.
+    const [sessionKeys, tombstoneKeys] = partition(removedKeys, isSessionKey);
+    await removeKeys(sessionKeys);
+    for (const key of sessionKeys) delete batch[key];
+
+    if (Object.keys(batch).length > 0) await storage.setMany(batch);
     pendingEntries = {};
-    const removedKeys = keys.filter(key => batch[key] === REMOVED);
-    // `batch` is already durable. If this fails, the next launch removes the empty values.
-    if (removedKeys.length > 0) await storage.removeMany(removedKeys).catch(crashReports.report);
+    // `batch` is already durable. If this fails, the next launch removes `tombstoneKeys`.
+    await removeKeys(tombstoneKeys).catch(crashReports.report);
   }
 
   /** Skips `setMany` when `entries` only removes keys, so that it succeeds on a full disk. */
   async function persistEntries(entries: Entries): Promise<void> {
     const keys = Object.keys(entries);
     if (keys.some(key => entries[key] !== REMOVED)) return writeBatch(entries);
-    if (keys.length > 0) await storage.removeMany(keys);
+    await removeKeys(keys);
     for (const key of keys) delete pendingEntries[key];
   }
 

@@ -110,6 +110,19 @@ describe('a local deletion while offline', () => {
   });
 });
 
+it("removes a deleted patient's images after a kill during the deletion", async () => {
+  const waitForever = () => new Promise<void>(() => {});
+  jest.spyOn(app.services.storage, 'removeMany').mockImplementationOnce(waitForever);
+  const removeFile = jest.spyOn(app.services.files, 'remove').mockImplementation(waitForever);
+  const secondDevice = await launchSecondDevice(app);
+  await secondDevice.runThunk(removePatient(patientId));
+  void app.runThunk(syncNow());
+  await flushPromises();
+  removeFile.mockRestore();
+  app = await restartApp(app);
+  expect(getFilePaths(app)).toEqual([]);
+});
+
 describe('a stale response', () => {
   /** Runs `write` after the server has answered `read` and before the response is delivered. */
   async function writeDuringRead(

@@ -104,5 +104,3 @@ export function createFakeServer() {
     getResetCode: (email: string) => findAccount(database, email)?.resetCode,
   };
 }
-
-export type FakeServer = ReturnType<typeof createFakeServer>;
