@@ -6,7 +6,7 @@ import { paint, type Frame, type FrameSource } from './frames';
 import { photoFilesSource } from './photoFilesSource';
 import { loadSamplePatient, samplePatientSource } from './samplePatientSource';
 import { useSetting, type SettingsStore } from './settings';
-import { webcamSource } from './webcamSource';
+import { openWebcamSource } from './webcamSource';
 
 const PREVIEW_LONG_SIDE = 1200;
 /** The detector runs on the main thread, so the loop yields for this long between frames. */
@@ -20,7 +20,7 @@ export function createViewfinder(
   const sourceFactories = {
     sample: async () => samplePatientSource(await sampleImagesPromise, settings),
     photos: async () => photoFilesSource(settings),
-    webcam: webcamSource,
+    webcam: openWebcamSource,
   };
 
   return function Viewfinder({ ref, active, angle, ...handlers }: ViewfinderProps): ReactElement {
