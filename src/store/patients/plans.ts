@@ -5,8 +5,10 @@ import type { Plan } from '../plan';
 import { enqueueChange } from '../queue/plans';
 import { selectQueued } from '../queue/selectors';
 import type { RootState } from '../state';
+import { rowsOfPatient } from '../table';
 import type { Scope } from '../Workspace';
-import { selectPatient } from './selectors';
+import { createBlankPatient, selectPatient } from './selectors';
+import { putPatients } from './slice';
 
 export function requirePatient(state: RootState, id: string): PatientView {
   const patient = selectPatient(state, id);
@@ -28,4 +30,13 @@ export const retryCreation =
     const { name, birthDate, imageConsentAt, details } = refused;
     const fields = { name, birthDate, imageConsentAt, ...details, ...corrections };
     return enqueueChange(scope, id, { kind: 'createPatient', fields });
+  };
+
+/** Adds a blank patient if `patientId` has drafts but no record, so that they stay reachable. */
+export const recoverOrphanedDrafts =
+  (patientId: string): Plan =>
+  state => {
+    const hasDrafts = rowsOfPatient(state.drafts, patientId).length > 0;
+    if (!hasDrafts || selectPatient(state, patientId)) return [];
+    return putPatients([createBlankPatient(patientId)]);
   };

@@ -7,7 +7,7 @@ import type { RootState } from '../state';
 import { rowsOf } from '../table';
 import type { PatientRecord } from './slice';
 
-const blankPatient = (id: string): PatientRecord => ({
+export const createBlankPatient = (id: string): PatientRecord => ({
   id,
   name: '',
   nameNormalized: '',
@@ -41,7 +41,7 @@ const applyChange = weakMapMemoize(
   (patient: PatientRecord | null, change: Change): PatientRecord | null => {
     switch (change.kind) {
       case 'createPatient': {
-        const createdPatient = edited(blankPatient(change.patientId), change.fields);
+        const createdPatient = edited(createBlankPatient(change.patientId), change.fields);
         if (!patient || patient.localOnly) return createdPatient;
         // A list row, which has no details, can arrive before the response to the create.
         return { ...patient, details: patient.details ?? createdPatient.details };

@@ -7,6 +7,7 @@ import { dropDrafts, putDrafts } from '../drafts/slice';
 import { storageFailed } from '../failures';
 import { notify } from '../notices/plans';
 import { putNotices } from '../notices/slice';
+import { recoverOrphanedDrafts } from '../patients/plans';
 import { putPatients } from '../patients/slice';
 import { putChanges } from '../queue/slice';
 import { putSessions } from '../sessions/slice';
@@ -85,7 +86,12 @@ export async function restoreAccount({ accountId, services, journal }: Scope): P
   await journal.absorb(state => [
     putUnreadRecords(skipped.later.filter(isUnsyncedWork)),
     dropDrafts(idsOf(rowsOf(state.drafts).filter(({ shots }) => shots.length === 0))),
-    skipped.damaged.filter(isUnsyncedWork).map(key => notify(key, 'unreadable', 'storage_failed')),
+    skipped.damaged
+      .filter(isUnsyncedWork)
+      .map(key => [
+        recoverOrphanedDrafts(key.patientId),
+        notify(key, 'unreadable', 'storage_failed'),
+      ]),
   ]);
 
   const corruptCount = skipped.damaged.length;

@@ -131,6 +131,18 @@ describe('a corrupt record', () => {
     expect(getServerPatient(app, patientId)?.phone).toBe('555 0100');
   });
 
+  it('of a queued create leaves a blank patient whose draft can still be saved', async () => {
+    await setOnline(app, false);
+    const newPatientId = await app.createPatient();
+    const sessionId = await app.createDraft(newPatientId);
+    truncateValue(findKey('/queue/'));
+    app = await restartApp(app);
+    await setOnline(app, true);
+    await app.updatePatient(newPatientId, { name: 'Bia', imageConsentAt: '2026-02-01T00:00:00Z' });
+    await app.saveSession(sessionId);
+    expect(getServerSession(app, sessionId)?.status).toBe('saved');
+  });
+
   it('is reported as a crash without its content', async () => {
     truncateValue(findKey('/patients/'));
     app = await restartApp(app);
