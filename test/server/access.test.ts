@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Capture, Patient, Projection, Session } from '@semblante/domain';
 import type { Express, Router } from 'express';
+import { setUpMockModel } from '../projections/support/testSession';
 import {
   createHttpClient,
   createTestAccount,
@@ -30,6 +31,7 @@ let capture: Capture;
 let projection: Projection;
 
 const stack = setUpTestStack({
+  model: setUpMockModel(),
   front(_server, api) {
     app = api;
     return api;

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setUpMockModel } from '../projections/support/testSession';
 import { listMediaFiles, lockTable } from '../support/testDatabase';
 import {
   createHttpClient,
@@ -18,7 +19,7 @@ import {
   type Consultation,
 } from './fixtures';
 
-const stack = setUpTestStack();
+const stack = setUpTestStack({ model: setUpMockModel() });
 let account: TestAccount;
 
 const refreshTokens = () => account.post('/auth/refresh', { refreshToken: account.refreshToken });

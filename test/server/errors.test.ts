@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setUpMockModel } from '../projections/support/testSession';
 import {
   createTestAccount,
   setUpTestStack,
@@ -10,7 +11,7 @@ import { buildPatient, createConsultation } from './fixtures';
 import { createLogRecorder } from './logRecorder';
 
 const log = createLogRecorder();
-const stack = setUpTestStack({ logger: log.logger });
+const stack = setUpTestStack({ model: setUpMockModel(), logger: log.logger });
 let account: TestAccount;
 
 const encodeCursor = (sortKey: string[]) =>

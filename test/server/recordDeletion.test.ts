@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setUpMockModel } from '../projections/support/testSession';
 import { listMediaFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
@@ -13,7 +14,7 @@ import {
   type Consultation,
 } from './fixtures';
 
-const stack = setUpTestStack();
+const stack = setUpTestStack({ model: setUpMockModel() });
 let account: TestAccount;
 let deleted: Consultation;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setUpMockModel } from '../projections/support/testSession';
 import { expectNoOrphanedFiles, lockTable } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../support/testServer';
 import {
@@ -14,7 +15,7 @@ import {
   type SessionSaveBody,
 } from './fixtures';
 
-const stack = setUpTestStack();
+const stack = setUpTestStack({ model: setUpMockModel() });
 let account: TestAccount;
 let save: SessionSaveBody;
 

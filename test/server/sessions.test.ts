@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ANGLES, type Patient, type Projection, type Session } from '@semblante/domain';
 import frontal from '../../dev/samplePatient/frontal.json';
+import { setUpMockModel } from '../projections/support/testSession';
 import { expectNoOrphanedFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, signIn, type TestAccount } from '../support/testServer';
 import {
@@ -14,7 +15,7 @@ import {
   uploadCapture,
 } from './fixtures';
 
-const stack = setUpTestStack();
+const stack = setUpTestStack({ model: setUpMockModel() });
 let account: TestAccount;
 let patient: Patient;
 
@@ -142,12 +143,15 @@ describe('a session with two projections', () => {
     expect(await getStoredIds('projections', sessionId)).toEqual([first.id]);
     expect(await getStoredIds('captures', sessionId)).toEqual([session.captures[0].id]);
   });
+});
 
-  it('keeps no projection when saved with a null projectionId', async () => {
-    await createSavedSession(account, patient.id, { id: sessionId, projectionId: null });
+it('a session saved with a null projectionId keeps no projection', async () => {
+  const sessionId = randomUUID();
+  expect((await requestProjection(account, sessionId, patient.id)).outcome).toBe('200');
 
-    expect(await getStoredIds('projections', sessionId)).toEqual([]);
-  });
+  await createSavedSession(account, patient.id, { id: sessionId, projectionId: null });
+
+  expect(await getStoredIds('projections', sessionId)).toEqual([]);
 });
 
 describe('session history', () => {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import type { Patient } from '@semblante/domain';
 import { enqueue } from '../../../server/src/jobs/enqueue';
+import { setUpMockModel } from '../../projections/support/testSession';
 import { expectNoOrphanedFiles } from '../../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../../support/testServer';
 import {
@@ -16,7 +17,7 @@ import {
 import { createLogRecorder } from '../logRecorder';
 
 const log = createLogRecorder();
-const stack = setUpTestStack({ logger: log.logger });
+const stack = setUpTestStack({ model: setUpMockModel(), logger: log.logger });
 let account: TestAccount;
 let patient: Patient;
 
