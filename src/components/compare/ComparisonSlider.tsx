@@ -10,10 +10,11 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { compare } from '../../config/compare';
-import { colors, size, space } from '../../config/theme';
+import { colors, space } from '../../config/theme';
 import { MIDDLE } from '../../hooks/compare/divider';
 import { fitPhoto } from '../../hooks/compare/fit';
 import { glideDivider, glideZoom } from '../../hooks/compare/glide';
+import { getHandleTop } from '../../hooks/compare/handlePosition';
 import type { Comparison } from '../../hooks/compare/useComparison';
 import { useDecodedPair, type PictureSource } from '../../hooks/compare/useDecodedPair';
 import { NO_ZOOM, settleZoom, viewOfZone } from '../../hooks/compare/zoom';
@@ -45,14 +46,6 @@ export interface ComparisonSliderProps {
   inScrollView?: boolean;
   /** Height of the controls that overlap the top of the slider. */
   topInset?: number;
-}
-
-/** In a shorter viewport, the position above the bottom controls overlaps the lips. */
-const MIN_HEIGHT_FOR_BOTTOM_HANDLE = 400;
-
-function getHandleTop(viewportHeight: number, labelTop: number): number {
-  if (viewportHeight < MIN_HEIGHT_FOR_BOTTOM_HANDLE) return labelTop - space.md;
-  return viewportHeight - size.touch - space.lg - compare.handle;
 }
 
 /** Before on the left, after on the right. Fills its parent unless that would crop the head. */
@@ -106,7 +99,7 @@ export function ComparisonSlider({
           <AfterOverlay
             comparison={comparison}
             width={width}
-            handleTop={getHandleTop(height, labelTop)}
+            handleTop={getHandleTop(photo, fit, labelTop)}
             visible={isReady}
           >
             <PhotoPlane {...planeProps} layers={images.after} />
