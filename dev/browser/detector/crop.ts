@@ -7,7 +7,7 @@ export interface Square {
   mirrored?: boolean;
 }
 
-export interface Crop {
+interface Crop {
   image: HTMLCanvasElement;
   /** From fractions of the crop to pixels of the picture. */
   toPicture(point: Point): Point;

@@ -6,7 +6,7 @@ import { createMeshFitter } from './meshFitter';
 import { loadModels, type Models } from './models';
 import { faceFromSightings, PROFILE_FROM_DEG, roughYawDeg } from './sighting';
 
-export interface Detection {
+interface Detection {
   faces: DetectedFace[];
   /** Only when asked for, and only for a single face seen from the front. */
   contours: FaceContours | null;
