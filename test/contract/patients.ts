@@ -56,6 +56,21 @@ export function definePatientTests(backend: Backend) {
     expect(await api.updatePatient(patient.id, { notes: 'Allergic' })).toEqual(expected);
   });
 
+  it('ignores a consent grant that is no newer than the withdrawn one', async () => {
+    await api.updatePatient(patient.id, { imageConsentAt: null });
+    const changes = { imageConsentAt: CONSENT_AT, notes: 'Allergic' };
+    expect(await api.updatePatient(patient.id, changes)).toMatchObject({
+      imageConsentAt: null,
+      notes: 'Allergic',
+    });
+  });
+
+  it('accepts a new consent grant after a withdrawal', async () => {
+    await api.updatePatient(patient.id, { imageConsentAt: null });
+    const changes = { imageConsentAt: '2026-02-01T12:00:00.000Z' };
+    expect(await api.updatePatient(patient.id, changes)).toMatchObject(changes);
+  });
+
   it('increases updatedAt on every update', async () => {
     const { updatedAt } = await api.updatePatient(patient.id, { notes: 'Allergic' });
     expect(Date.parse(updatedAt)).toBeGreaterThan(Date.parse(patient.updatedAt));

@@ -59,18 +59,35 @@ export async function createPatient(write: AccountWrite, patient: NewPatient): P
   return readPatient(trx, practitionerId, id);
 }
 
+/** Timestamps in the future are ignored, so that a wrong device clock cannot block a renewal. */
+async function hasConsentSince(
+  { trx }: AccountWrite,
+  patientId: string,
+  timestamp: string,
+): Promise<boolean> {
+  const event = await trx('consent_events')
+    .where({ patient_id: patientId })
+    .whereBetween('image_consent_at', [new Date(timestamp), new Date()])
+    .first('id');
+  return event !== undefined;
+}
+
 export async function updatePatient(
   write: AccountWrite,
   id: string,
   changes: PatientChanges,
 ): Promise<Patient> {
   const { trx, practitionerId } = write;
-  const before = await requirePatient(write, id);
-  await revise(write, id, toColumns(changes));
+  const storedPatient = await requirePatient(write, id);
+  const storedConsentAt = storedPatient.image_consent_at?.toISOString() ?? null;
+  let { imageConsentAt = storedConsentAt } = changes;
+  // A retried or long-queued grant must not revert a withdrawal made after it.
+  if (!storedConsentAt && imageConsentAt && (await hasConsentSince(write, id, imageConsentAt))) {
+    imageConsentAt = null;
+  }
 
-  const consentBefore = before.image_consent_at?.toISOString() ?? null;
-  const { imageConsentAt = consentBefore } = changes;
-  if (imageConsentAt !== consentBefore) await recordConsent(write, id, imageConsentAt);
+  await revise(write, id, toColumns({ ...changes, imageConsentAt }));
+  if (imageConsentAt !== storedConsentAt) await recordConsent(write, id, imageConsentAt);
   return readPatient(trx, practitionerId, id);
 }
 

@@ -30,6 +30,8 @@ interface OwnedRow {
 interface PatientRow extends OwnedRow {
   patient: Patient;
   revision: number;
+  /** The `imageConsentAt` that the last withdrawal cleared. */
+  withdrawnConsentAt?: string;
 }
 
 export interface SessionRow extends OwnedRow {

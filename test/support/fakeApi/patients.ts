@@ -78,7 +78,15 @@ export function createPatientHandlers(database: Database, owner: AccountRow) {
     },
     async updatePatient(id, input) {
       const changes = parseRequest(patientChangesSchema, input);
-      return updatePatientRow(database, patients.getWritableRow(id), changes);
+      const row = patients.getWritableRow(id);
+      const storedConsentAt = row.patient.imageConsentAt;
+      if (storedConsentAt && changes.imageConsentAt === null) {
+        row.withdrawnConsentAt = storedConsentAt;
+      }
+      if (changes.imageConsentAt && changes.imageConsentAt <= (row.withdrawnConsentAt ?? '')) {
+        changes.imageConsentAt = storedConsentAt;
+      }
+      return updatePatientRow(database, row, changes);
     },
     async deletePatient(id) {
       patients.deleteRow(id);

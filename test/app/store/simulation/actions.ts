@@ -11,7 +11,6 @@ import type { Fault, MethodName } from '../../../support/fakeApi/network';
 import type { Model, ModelPatient, ModelSession } from './model';
 import type { Simulation } from './Simulation';
 
-const CONSENT_AT = '2026-01-05T12:00:00.000Z';
 // Zone geometry does not affect sync, and would dominate the run time.
 const NO_CONTOURS = { contours: null };
 const CHOICES: Choice[] = [
@@ -85,7 +84,9 @@ export const ACTIONS = {
     for (const session of patient.sessions) {
       if (session.state === 'saved') session.state = 'savedOrDraft';
     }
-    const imageConsentAt = patient.hasConsent ? CONSENT_AT : null;
+    // A renewed consent needs a later timestamp than the withdrawn one.
+    jest.setSystemTime(Date.now() + 1);
+    const imageConsentAt = patient.hasConsent ? new Date().toISOString() : null;
     return simulation.app.updatePatient(patient.id, { imageConsentAt });
   }),
   deletePatient: createPatientAction((patient, { simulation, model }) => {
