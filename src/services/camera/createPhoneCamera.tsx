@@ -1,4 +1,5 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
+import { useEffect, useImperativeHandle, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera as CameraView,
@@ -53,6 +54,13 @@ export function createPhoneCamera(files: Pick<FileStore, 'uri'>): Camera {
       }),
       [photoOutput],
     );
+
+    // Auto-capture needs no touches, so the idle timer would otherwise lock the screen.
+    useEffect(() => {
+      if (!active) return undefined;
+      activateKeepAwake();
+      return deactivateKeepAwake;
+    }, [active]);
 
     function handlePreviewStarted(): void {
       setIsPreviewRunning(true);

@@ -6,6 +6,10 @@ import type { Shutter, ViewfinderProps } from '../../../../src/services/camera/C
 import { createPhoneCamera } from '../../../../src/services/camera/createPhoneCamera';
 import { mockDevice, resetMockDevice } from './mockDevice';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 jest.mock('react-native-vision-camera', () => jest.requireActual('./mockVisionCamera'));
 jest.mock('react-native-vision-camera-face-detector', () =>
   jest.requireActual('./mockFaceDetector'),

@@ -22,6 +22,7 @@ function createMocks() {
     cameraRoll: createCameraRollMock(fileSystem, permissions),
     fileSystem,
     haptics: { nativeModule: { trigger: jest.fn() } },
+    keepAwake: { nativeModule: { activate: jest.fn(), deactivate: jest.fn() } },
     keychain: createKeychainMock(),
     localize: { nativeModule: { getLocales: jest.fn(() => [{ languageTag: 'en-US' }]) } },
     netInfo: createNetInfoMock(),
@@ -54,6 +55,7 @@ registerNativeModule('BugsnagReactNative', 'bugsnag');
 registerNativeModule('BugsnagReactNativeEmitter', 'bugsnag');
 registerNativeModule('ReactNativeBlobUtil', 'blobUtil');
 registerNativeModule('ReactNativeFs', 'fileSystem', FILE_SYSTEM_CONSTANTS);
+registerNativeModule('ReactNativeKCKeepAwake', 'keepAwake');
 registerNativeModule('RNAsyncStorage', 'asyncStorage');
 registerNativeModule('RNCCameraRoll', 'cameraRoll');
 registerNativeModule('RNCCameraRollPermission', 'cameraRoll');
