@@ -29,7 +29,8 @@ beforeEach(() => {
 export async function createCaptureFixture(capturedAngles: readonly Angle[] = []) {
   const services = createMemoryServices();
   const camera = createMockCamera(path => services.files.contents.set(path, Buffer.from(path)));
-  const app = await launchSignedInApp({ ...services, camera });
+  Object.assign(services, { camera });
+  const app = await launchSignedInApp(services);
   const patientId = await app.createPatient();
   const sessionId = await app.createDraft(patientId, { angles: capturedAngles });
   await app.runThunk(setPreference('preparationSeen', true));

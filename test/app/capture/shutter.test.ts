@@ -47,7 +47,7 @@ describe('the shutter button', () => {
   it('replaces Capture with Zones after the fifth photo', async () => {
     const { navigation, captureManually } = await renderCaptureScreen(ANGLES.slice(0, 4));
     await captureManually('rightProfile');
-    expect(navigation.getRootState().routes).toMatchObject([
+    expect(navigation.getRootState()?.routes).toMatchObject([
       { name: 'Patients' },
       { name: 'Zones' },
     ]);
