@@ -10,7 +10,7 @@ interface Effects {
 }
 
 // prettier-ignore
-export const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = {
+const EFFECTS: Record<Region, Partial<Record<ProcedureCode, Effects>>> = {
   forehead: { lineToxin: { lines: { fine: 0.66, folds: 0.15 }, volume: { light: 0.025 } } },
   glabella: { lineToxin: { lines: { fine: 0.72, folds: 0.3 }, volume: { light: 0.03 } } },
   temple: {

@@ -14,7 +14,7 @@ export type FailureCode =
 
 export type LoadStatus = 'loading' | 'ready' | 'failed';
 
-export type ChangeKind =
+type ChangeKind =
   | 'createPatient'
   | 'updatePatient'
   | 'deletePatient'

@@ -19,7 +19,7 @@ export async function listenForTest(server: Server) {
   return { port: (server.address() as AddressInfo).port, sockets };
 }
 
-export interface Heard extends Pick<IncomingMessage, 'method' | 'url' | 'headers'> {
+interface Heard extends Pick<IncomingMessage, 'method' | 'url' | 'headers'> {
   body: Buffer;
 }
 export type Answer = (response: ServerResponse, request: Heard) => unknown;
