@@ -9,7 +9,7 @@ import type { Fit } from './fit';
 export type Zoom = { scale: number; x: number; y: number };
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0.5, y: 0.5 };
-export const MOST_ZOOM = 4;
+const MAX_SCALE = 4;
 /** How much of the view a zone fills once zoomed to, leaving its surroundings to judge it by. */
 const ZONE_SHARE = 0.55;
 const LEAST_ZONE_ZOOM = 1.5;
@@ -47,7 +47,7 @@ export function settleZoom(fit: Fit, zoom: Zoom): Zoom {
 /** Magnifies so that `anchor`, a point of the photo, shows at `at`, as far as the edges allow. */
 export function zoomAbout(fit: Fit, anchor: Point, at: Point, wantedScale: number): Zoom {
   'worklet';
-  const scale = clamp(wantedScale, 1, MOST_ZOOM);
+  const scale = clamp(wantedScale, 1, MAX_SCALE);
   return settleZoom(fit, {
     scale,
     x: anchor.x + (fit.viewport.width / 2 - at.x) / (fit.photo.width * scale),
@@ -74,7 +74,7 @@ export function viewOfZone(fit: Fit, zone: Box): { zoom: Zoom; divider: number }
   const filling = Math.min(viewport.width / atRest.width, viewport.height / atRest.height);
   const wanted = Math.min(filling, Math.max(filling * ZONE_SHARE, LEAST_ZONE_ZOOM));
   const zoom = settleZoom(fit, {
-    scale: clamp(wanted, 1, MOST_ZOOM),
+    scale: clamp(wanted, 1, MAX_SCALE),
     x: zone.x + zone.width / 2,
     y: zone.y + zone.height / 2,
   });
