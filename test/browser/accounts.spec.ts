@@ -4,6 +4,7 @@ import {
   openAccountRow,
   submitRegistrationForm,
 } from '../../dev/driver/accountSteps';
+import { extractResetCode } from '../support/resetCode';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: Registration consent', async ({ app, stack }) => {
@@ -39,7 +40,7 @@ test('the mailed reset code sets a new password', async ({ app, page, account, s
   await app.getButton('Send code').click();
   const message = await stack.inbox.next(account.email);
 
-  await app.getField('Code').fill(message.text.match(/\d{6}/)![0]);
+  await app.getField('Code').fill(extractResetCode(message));
   await app.getField('New password').fill('new password');
   await app.getButton('Save and sign in').click();
 

@@ -4,6 +4,7 @@ import type { ApiClient } from '../../src/services/api/ApiClient';
 import { createFakeServer } from '../support/fakeApi';
 import { createNodeApi } from '../support/nodeApi';
 import { createNodeFiles, type NodeFiles } from '../support/nodeFiles';
+import { extractResetCode } from '../support/resetCode';
 import {
   createTestAccount,
   createUniqueEmail,
@@ -75,10 +76,7 @@ export function setUpRealBackend(): Backend {
       const { email } = await createTestAccount(stack);
       return { email, password: TEST_PASSWORD };
     },
-    async getResetCode(email) {
-      const { text } = await stack.inbox.next(email);
-      return text.match(/\d{6,}/)![0];
-    },
+    getResetCode: async email => extractResetCode(await stack.inbox.next(email)),
     setModelBehaviour(behaviour) {
       modelBehaviour = behaviour;
     },

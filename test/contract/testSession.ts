@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 import type { NewCapture, SessionSave } from '@semblante/domain';
-import sharp from 'sharp';
 import frontalFace from '../../dev/samplePatient/frontal.json';
+import { testPhoto } from '../server/fixtures';
 import type { Backend } from './backends';
 import { createTestClient, createTestPatient } from './testClient';
 
 export const PHOTO_PATH = 'photo.jpg';
-const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../dev/samplePatient/yaw_p000.jpg');
-const smallPhoto = sharp(SAMPLE_PHOTO_PATH).resize({ width: 240 }).toBuffer();
+
 
 /** A new account and patient, with the requests for one two-angle session that is not yet sent. */
 export async function createTestSession(backend: Backend) {
-  backend.files.contents.set(PHOTO_PATH, await smallPhoto);
+  backend.files.contents.set(PHOTO_PATH, await testPhoto);
   backend.setModelBehaviour('succeed');
   const { api } = await createTestClient(backend);
   const { id: patientId } = await createTestPatient(api);

@@ -9,6 +9,7 @@ import {
 } from '@semblante/domain';
 import sharp from 'sharp';
 import type { Raster } from '../../server/src/pictures/raster';
+import { createSelections, loadSamplePhoto, SAMPLE_FACE } from '../support/samplePatient';
 import { distortImage, NO_DISTORTION, SHIFT_ZOOM_AND_TINT } from './support/distortImage';
 import { createModelInput, type ModelInput } from './support/modelInput';
 import {
@@ -18,7 +19,6 @@ import {
   listChangedPixels,
   listPixelsInBounds,
 } from './support/pixels';
-import { createSelections, loadSamplePhoto, SAMPLE_FACE } from './support/samplePatient';
 
 /** The margin that docs/model.md states, in pupil distances. */
 const DOCUMENTED_MARGIN = 0.16;

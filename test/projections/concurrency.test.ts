@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createDeferred } from '../support/deferred';
+import { setUpMockModel } from '../support/mockModel';
 import { listMediaFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
-import { createTestSession, setUpMockModel, type TestSession } from './support/testSession';
+import { createTestSession, type TestSession } from './support/testSession';
 
 const model = setUpMockModel();
 const stack = setUpTestStack({ model });

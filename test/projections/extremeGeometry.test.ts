@@ -3,9 +3,9 @@ import {
   renderProjection,
   type RenderOrder,
 } from '../../server/src/projections/render/renderProjection';
+import { setUpMockModel } from '../support/mockModel';
+import { loadSamplePhoto } from '../support/samplePatient';
 import { decodeImage } from './support/pixels';
-import { loadSamplePhoto } from './support/samplePatient';
-import { setUpMockModel } from './support/testSession';
 
 const LIP_FILLER = { zoneCode: 'lips', procedureCode: 'lipFiller' } as const;
 const CENTER = { x: 0.5, y: 0.5 };

@@ -1,10 +1,11 @@
 import { keptState } from '../../dev/tls';
 import { enqueue } from '../../server/src/jobs/enqueue';
 import { startEndpoint } from '../support/loopback';
+import { setUpMockModel } from '../support/mockModel';
 import { getProductionSettings, spawnServer } from '../support/serverProcess';
 import { createHttpClient, createTestAccount, setUpTestStack } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
-import { createTestSession, setUpMockModel, type TestSession } from './support/testSession';
+import { createTestSession, type TestSession } from './support/testSession';
 
 const model = setUpMockModel();
 const stack = setUpTestStack({ model });

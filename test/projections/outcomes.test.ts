@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import type { ProjectionModel } from '../../server/src/projections/ProjectionModel';
+import { setUpMockModel } from '../support/mockModel';
 import { listMediaFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, type HttpResponse } from '../support/testServer';
-import { createTestSession, setUpMockModel, type TestSession } from './support/testSession';
+import { createTestSession, type TestSession } from './support/testSession';
 
 type NamedEdit = [description: string, edit: ProjectionModel['edit']];
 

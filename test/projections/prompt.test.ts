@@ -1,5 +1,5 @@
 import { promptFor } from '../../server/src/projections/prompt';
-import { CATALOG_ENTRIES, createSelections } from './support/samplePatient';
+import { CATALOG_ENTRIES, createSelections } from '../support/samplePatient';
 
 const SELECTIONS = [
   ...createSelections('malar', 'volumeFiller'),

@@ -3,9 +3,9 @@ import { createRetoucher } from '../../dev/retoucher';
 import { amountsOf } from '../../dev/retoucher/effects';
 import type { Raster } from '../../server/src/pictures/raster';
 import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
+import { CATALOG_ENTRIES, createSelections, loadSamplePhoto } from '../support/samplePatient';
 import { createModelInput, type ModelInput } from './support/modelInput';
 import { decodeImage, listChangedPixels } from './support/pixels';
-import { CATALOG_ENTRIES, createSelections, loadSamplePhoto } from './support/samplePatient';
 
 const INPUT_SIDE = 256;
 /** A change is visible if 20 pixels, each about 1 mm² of skin, differ by 8 of 255 levels. */

@@ -1,11 +1,12 @@
 import { standardFraming, watermarkBox } from '@semblante/domain';
 import sharp from 'sharp';
+import { setUpMockModel } from '../support/mockModel';
+import { loadSamplePhoto, SAMPLE_FACE } from '../support/samplePatient';
 import { listMediaFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../support/testServer';
 import { decodeImage, getMeanDifference, listPixelsInBounds } from './support/pixels';
 import { readWatermark } from './support/readWatermark';
-import { loadSamplePhoto, SAMPLE_FACE } from './support/samplePatient';
-import { createTestSession, setUpMockModel } from './support/testSession';
+import { createTestSession } from './support/testSession';
 
 const FACE = { width: 900, height: 1200, ...SAMPLE_FACE };
 const PANEL = { top: 104, width: 900, height: 1200 };

@@ -1,11 +1,13 @@
 import { LIMITS } from '@semblante/domain';
 import sharp, { type Sharp } from 'sharp';
 import { preparePhoto } from '../../server/src/pictures/preparePhoto';
+import { replaceDeclaredSize } from '../server/fixtures';
+import { setUpMockModel } from '../support/mockModel';
+import { loadSamplePhoto, SAMPLE_FACE } from '../support/samplePatient';
 import { listMediaFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack } from '../support/testServer';
 import { decodeImage, getMeanDifference, getPixel, listPixelsInBounds } from './support/pixels';
-import { loadSamplePhoto, SAMPLE_FACE } from './support/samplePatient';
-import { createTestSession, setUpMockModel, type TestSession } from './support/testSession';
+import { createTestSession, type TestSession } from './support/testSession';
 
 const HIGH_QUALITY = { quality: 98, chromaSubsampling: '4:4:4' };
 /** The `ftyp` box with which an iPhone's HEIC file starts. */
@@ -161,10 +163,7 @@ describe('POST /sessions/:id/projections', () => {
   });
 
   it('rejects a JPEG header that declares over 50 megapixels and names the limit', async () => {
-    const upload = Buffer.from(plainPhoto);
-    const frameHeaderIndex = upload.indexOf(Buffer.from([0xff, 0xc0]));
-    upload.writeUInt16BE(10_000, frameHeaderIndex + 5);
-    upload.writeUInt16BE(5001, frameHeaderIndex + 7);
+    const upload = replaceDeclaredSize(plainPhoto, { width: 5001, height: 10_000 });
 
     const response = await session.generateProjection({}, upload);
 

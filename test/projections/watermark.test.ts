@@ -8,9 +8,9 @@ import {
 import type { Raster } from '../../server/src/pictures/raster';
 import { lettering } from '../../server/src/projections/render/lettering';
 import { stampWatermark } from '../../server/src/projections/render/watermark';
+import { SAMPLE_FACE } from '../support/samplePatient';
 import { listChangedPixels } from './support/pixels';
 import { readWatermark } from './support/readWatermark';
-import { SAMPLE_FACE } from './support/samplePatient';
 
 const FACE = { width: 600, height: 800, ...SAMPLE_FACE };
 const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Capture, Patient, Projection, Session } from '@semblante/domain';
 import type { Express, Router } from 'express';
-import { setUpMockModel } from '../projections/support/testSession';
+import { setUpMockModel } from '../support/mockModel';
 import {
   createHttpClient,
   createTestAccount,

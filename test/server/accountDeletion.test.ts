@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { setUpMockModel } from '../projections/support/testSession';
+import { setUpMockModel } from '../support/mockModel';
 import { listMediaFiles, lockTable } from '../support/testDatabase';
 import {
   createHttpClient,

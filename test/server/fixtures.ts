@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Patient, Projection, Session } from '@semblante/domain';
-import sharp from 'sharp';
+import type { Patient, Projection, Session, Size } from '@semblante/domain';
 import frontal from '../../dev/samplePatient/frontal.json';
-import type { Stack } from '../../dev/stack';
-import { dumpDatabaseRows } from '../support/testDatabase';
+import { loadSamplePhoto } from '../support/samplePatient';
+import { dumpDatabaseRows, type ServerStorage } from '../support/testDatabase';
 import {
   createPhotoForm,
   createUniqueEmail,
@@ -12,15 +11,22 @@ import {
 } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 
-type Storage = Pick<Stack, 'db' | 'mediaFolder'>;
+
 
 export const CONSENTED_AT = '2026-03-01T12:00:00.000Z';
 export const SELECTION = { zoneCode: 'chin', procedureCode: 'chinFiller', polygon: null };
 
 // Downscaled, because image processing would otherwise dominate the run time.
-export const testPhoto = sharp(require.resolve('../../dev/samplePatient/yaw_p000.jpg'))
-  .resize(240)
-  .toBuffer();
+export const testPhoto = loadSamplePhoto(320);
+
+/** Returns a copy of `jpeg` whose frame header declares `size`. The pixel data is unchanged. */
+export function replaceDeclaredSize(jpeg: Buffer, size: Size) {
+  const copy = Buffer.from(jpeg);
+  const frameHeaderIndex = copy.indexOf(Buffer.from([0xff, 0xc0]));
+  copy.writeUInt16BE(size.height, frameHeaderIndex + 5);
+  copy.writeUInt16BE(size.width, frameHeaderIndex + 7);
+  return copy;
+}
 
 export const buildRegistration = (overrides = {}) => ({
   name: 'Helena Prado',
@@ -127,13 +133,13 @@ export async function getAllPages<Item = Patient>(client: HttpClient, pathWithQu
 }
 
 /** Returns the sorted names of the tables in which any row contains any of `values`. */
-export async function findTablesContaining(storage: Storage, values: string[]) {
+export async function findTablesContaining(storage: ServerStorage, values: string[]) {
   const rows = await dumpDatabaseRows(storage);
   const matches = rows.filter(row => values.some(value => row.json.includes(value)));
   return [...new Set(matches.map(row => row.table))].sort();
 }
 
-export function waitForAccountDeletion({ db }: Storage, practitionerId: string) {
+export function waitForAccountDeletion({ db }: ServerStorage, practitionerId: string) {
   return waitUntil(async () => {
     const [request] = await db('deletion_requests').where({ practitioner_id: practitionerId });
     expect(request.completed_at).not.toBeNull();

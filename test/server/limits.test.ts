@@ -11,15 +11,7 @@ import {
   setUpTestStack,
   type TestAccount,
 } from '../support/testServer';
-import {
-  buildPatient,
-  buildRegistration,
-  buildSessionSave,
-  createPatient,
-  SELECTION,
-  startSessionSave,
-  testPhoto,
-} from './fixtures';
+import { buildPatient, buildRegistration, buildSessionSave, createPatient, replaceDeclaredSize, SELECTION, startSessionSave, testPhoto } from './fixtures';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
@@ -80,10 +72,7 @@ it('rejects a password of 7 characters and reports the minimum', async () => {
 });
 
 it('rejects an image above 50 megapixels from its header, without decoding it', async () => {
-  const photo = Buffer.from(await testPhoto);
-  const heightOffset = photo.indexOf('ffc0', 0, 'hex') + 5;
-  photo.writeUInt16BE(8000, heightOffset);
-  photo.writeUInt16BE(8000, heightOffset + 2);
+  const photo = replaceDeclaredSize(await testPhoto, { width: 8000, height: 8000 });
 
   const response = await postPhoto(photo);
 

@@ -1,4 +1,5 @@
 import { enqueue } from '../../server/src/jobs/enqueue';
+import { extractResetCode } from '../support/resetCode';
 import {
   createTestAccount,
   createUniqueEmail,
@@ -28,7 +29,7 @@ const getWrongCode = () => (code === '000000' ? '111111' : '000000');
 async function receiveResetCode() {
   await requestReset(account.email);
   const message = await stack.inbox.next(account.email);
-  return message.text.match(/\d{6}/)![0];
+  return extractResetCode(message);
 }
 
 beforeEach(async () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setUpMockModel } from '../projections/support/testSession';
+import { setUpMockModel } from '../support/mockModel';
 import { listMediaFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';

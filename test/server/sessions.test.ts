@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ANGLES, type Patient, type Projection, type Session } from '@semblante/domain';
 import frontal from '../../dev/samplePatient/frontal.json';
-import { setUpMockModel } from '../projections/support/testSession';
+import { setUpMockModel } from '../support/mockModel';
 import { expectNoOrphanedFiles } from '../support/testDatabase';
 import { createTestAccount, setUpTestStack, signIn, type TestAccount } from '../support/testServer';
 import {

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import type { Stack } from '../../dev/stack';
 import { waitUntil } from './waitUntil';
 
-type Storage = Pick<Stack, 'db' | 'mediaFolder'>;
+export type ServerStorage = Pick<Stack, 'db' | 'mediaFolder'>;
 
 interface DumpedRow {
   table: string;
@@ -10,7 +10,7 @@ interface DumpedRow {
 }
 
 /** Returns every row of every table, including the job queue's. */
-export async function dumpDatabaseRows({ db }: Storage): Promise<DumpedRow[]> {
+export async function dumpDatabaseRows({ db }: ServerStorage): Promise<DumpedRow[]> {
   const tables = await db('pg_tables').whereIn('schemaname', ['public', 'graphile_worker']);
   const selects = tables.map(({ schemaname, tablename }) =>
     db.raw('select ?::text as "table", to_jsonb(source)::text as json from ?? source', [
@@ -22,14 +22,14 @@ export async function dumpDatabaseRows({ db }: Storage): Promise<DumpedRow[]> {
 }
 
 /** Returns the sorted names of all files in the media directory. */
-export async function listMediaFiles({ mediaFolder }: Storage) {
+export async function listMediaFiles({ mediaFolder }: ServerStorage) {
   const entries = await readdir(mediaFolder, { recursive: true, withFileTypes: true });
   const files = entries.filter(entry => entry.isFile());
   return files.map(file => file.name).sort();
 }
 
 /** Waits until the media directory holds exactly the files that database rows reference. */
-export function expectNoOrphanedFiles(storage: Storage) {
+export function expectNoOrphanedFiles(storage: ServerStorage) {
   return waitUntil(async () => {
     const { rows } = await storage.db.raw<{ rows: { key: string }[] }>(`
       select unnest(array[photo_key, thumbnail_key]) as key from captures union all
@@ -40,7 +40,7 @@ export function expectNoOrphanedFiles(storage: Storage) {
 }
 
 /** Blocks all writes to `table`, which suspends a request or job at a known statement. */
-export async function lockTable({ db }: Storage, table: string) {
+export async function lockTable({ db }: ServerStorage, table: string) {
   const transaction = await db.transaction();
   await transaction.raw('lock table ?? in share mode', [table]);
 

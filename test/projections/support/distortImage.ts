@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 
-// Destructured because global lookups are slow inside Jest's VM context.
-const { floor, max, min } = Math;
+
 const CHANNEL_COUNT = 3;
 
 interface Distortion {
@@ -32,7 +31,7 @@ export const SHIFT_ZOOM_AND_TINT: Distortion = {
 function getSourceCoordinate(target: number, side: number, shift: number, zoom: number): number {
   const center = (side - 1) / 2;
   const source = center + (target - center - shift) / zoom;
-  return min(max(source, 0), side - 1.001);
+  return Math.min(Math.max(source, 0), side - 1.001);
 }
 
 /**
@@ -50,11 +49,11 @@ export async function distortImage(image: Buffer, distortion: Distortion): Promi
 
   for (let y = 0; y < side; y += 1) {
     const sourceY = getSourceCoordinate(y, side, shift.y, zoom.y);
-    const fractionY = sourceY - floor(sourceY);
+    const fractionY = sourceY - Math.floor(sourceY);
     for (let x = 0; x < side; x += 1) {
       const sourceX = getSourceCoordinate(x, side, shift.x, zoom.x);
-      const fractionX = sourceX - floor(sourceX);
-      const sourceIndex = floor(sourceY) * rowLength + floor(sourceX) * CHANNEL_COUNT;
+      const fractionX = sourceX - Math.floor(sourceX);
+      const sourceIndex = Math.floor(sourceY) * rowLength + Math.floor(sourceX) * CHANNEL_COUNT;
       for (let channel = 0; channel < CHANNEL_COUNT; channel += 1) {
         const upper = interpolateRow(sourceIndex + channel, fractionX);
         const lower = interpolateRow(sourceIndex + rowLength + channel, fractionX);

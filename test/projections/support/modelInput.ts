@@ -2,7 +2,7 @@ import type { FaceContours, ProjectionRequest } from '@semblante/domain';
 import { cutOut, openRaster, toRaster, type Raster } from '../../../server/src/pictures/raster';
 import { planCrop } from '../../../server/src/projections/render/faceCrop';
 import { mergeReply } from '../../../server/src/projections/render/mergeReply';
-import { SAMPLE_FACE } from './samplePatient';
+import { SAMPLE_FACE } from '../../support/samplePatient';
 
 interface ModelInputOptions {
   contours?: FaceContours | null;

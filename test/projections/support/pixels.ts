@@ -2,8 +2,7 @@ import { boundsOf, toPixels, type Point } from '@semblante/domain';
 import sharp from 'sharp';
 import type { Raster } from '../../../server/src/pictures/raster';
 
-// Destructured because global lookups are slow inside Jest's VM context.
-const { abs, ceil, floor, max, min } = Math;
+
 const CHANNEL_COUNT = 3;
 
 export async function decodeImage(image: Buffer): Promise<Raster> {
@@ -18,9 +17,9 @@ export function getPixel({ data, width }: Raster, { x, y }: Point) {
 
 /** The largest per-channel difference at `pixel`, from 0 to 255. */
 export function getPixelDifference(first: Raster, second: Raster, pixel: Point) {
-  const a = getPixel(first, pixel);
-  const b = getPixel(second, pixel);
-  return max(abs(a.red - b.red), abs(a.green - b.green), abs(a.blue - b.blue));
+  const firstColor = getPixel(first, pixel);
+  const secondColor = getPixel(second, pixel);
+  return Math.max(Math.abs(firstColor.red - secondColor.red), Math.abs(firstColor.green - secondColor.green), Math.abs(firstColor.blue - secondColor.blue));
 }
 
 export function getMeanDifference(first: Raster, second: Raster, pixels: Point[]) {
@@ -31,11 +30,11 @@ export function getMeanDifference(first: Raster, second: Raster, pixels: Point[]
 /** The pixel coordinates inside the bounding box of `polygon`, which is normalized to 0–1. */
 export function listPixelsInBounds(image: Raster, polygon: Point[]) {
   const bounds = boundsOf(polygon.map(vertex => toPixels(vertex, image)));
-  const right = min(image.width, bounds.x + bounds.width);
-  const bottom = min(image.height, bounds.y + bounds.height);
+  const right = Math.min(image.width, bounds.x + bounds.width);
+  const bottom = Math.min(image.height, bounds.y + bounds.height);
   const pixels: Point[] = [];
-  for (let y = max(0, ceil(bounds.y)); y < bottom; y += 1) {
-    for (let x = max(0, ceil(bounds.x)); x < right; x += 1) pixels.push({ x, y });
+  for (let y = Math.max(0, Math.ceil(bounds.y)); y < bottom; y += 1) {
+    for (let x = Math.max(0, Math.ceil(bounds.x)); x < right; x += 1) pixels.push({ x, y });
   }
   return pixels;
 }
@@ -44,7 +43,7 @@ export function listPixelsInBounds(image: Raster, polygon: Point[]) {
 export function listChangedPixels(first: Raster, second: Raster, minDifference = 1) {
   const pixels: Point[] = [];
   for (let index = 0; index < first.width * first.height; index += 1) {
-    const pixel = { x: index % first.width, y: floor(index / first.width) };
+    const pixel = { x: index % first.width, y: Math.floor(index / first.width) };
     if (getPixelDifference(first, second, pixel) >= minDifference) pixels.push(pixel);
   }
   return pixels;

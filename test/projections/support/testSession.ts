@@ -1,39 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import type { ProjectionModel } from '../../../server/src/projections/ProjectionModel';
-import { createDeferred } from '../../support/deferred';
+import { createPatient, testPhoto } from '../../server/fixtures';
+import { createSelections, SAMPLE_FACE } from '../../support/samplePatient';
 import { createPhotoForm, type HttpClient } from '../../support/testServer';
-import { createSelections, loadSamplePhoto, SAMPLE_FACE } from './samplePatient';
 
-const DEFAULT_PHOTO = loadSamplePhoto(320);
 
-/** A model that returns its input. Its implementation and calls are reset after each test. */
-export function setUpMockModel() {
-  const returnInput: ProjectionModel['edit'] = async request => request.picture;
-  const edit = jest.fn(returnInput);
-  afterEach(() => {
-    edit.mockReset().mockImplementation(returnInput);
-  });
-
-  /** Blocks every `edit` call until the returned function is called. */
-  function pauseEdits() {
-    const resumed = createDeferred();
-    edit.mockImplementation(async request => {
-      await resumed.promise;
-      return request.picture;
-    });
-    return resumed.resolve;
-  }
-
-  return { name: 'mock-model', generative: true, edit, pauseEdits };
-}
 
 /** Creates a patient with image consent and returns a client for one new session of that patient. */
 export async function createTestSession(client: HttpClient, patientFields = {}) {
   const id = randomUUID();
-  const patientId = randomUUID();
-  const patient = { id: patientId, name: 'Ana Souza', imageConsentAt: '2026-03-01T12:00:00.000Z' };
-  const response = await client.post('/patients', { ...patient, ...patientFields });
-  expect(response.outcome).toBe('201');
+  const { id: patientId } = await createPatient(client, patientFields);
 
   async function createProjectionForm(requestFields = {}, photo?: Buffer) {
     const request = {
@@ -43,7 +18,7 @@ export async function createTestSession(client: HttpClient, patientFields = {}) 
       ...SAMPLE_FACE,
       ...requestFields,
     };
-    return createPhotoForm(request, photo ?? (await DEFAULT_PHOTO));
+    return createPhotoForm(request, photo ?? (await testPhoto));
   }
 
   async function generateProjection(requestFields = {}, photo?: Buffer) {

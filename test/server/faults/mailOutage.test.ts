@@ -1,6 +1,7 @@
 import type { Patient } from '@semblante/domain';
 import { enqueue } from '../../../server/src/jobs/enqueue';
 import type { Mail } from '../../../server/src/mail/Mailer';
+import { extractResetCode } from '../../support/resetCode';
 import { listMediaFiles } from '../../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../../support/testServer';
 import { waitUntil } from '../../support/waitUntil';
@@ -30,7 +31,7 @@ it('a reset code is mailed again after an SMTP failure, and is valid', async () 
   await waitUntil(() => expect(mockMailer.send).toHaveBeenCalledTimes(2));
 
   const [retriedMail] = mockMailer.send.mock.lastCall!;
-  const reset = { email, code: retriedMail.text.match(/\d{6}/)![0], password: 'a new password' };
+  const reset = { email, code: extractResetCode(retriedMail), password: 'a new password' };
   expect((await account.post('/auth/password-reset/confirm', reset)).outcome).toBe('204');
 });
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import type { Patient } from '@semblante/domain';
 import { enqueue } from '../../../server/src/jobs/enqueue';
-import { setUpMockModel } from '../../projections/support/testSession';
+import { setUpMockModel } from '../../support/mockModel';
 import { expectNoOrphanedFiles } from '../../support/testDatabase';
 import { createTestAccount, setUpTestStack, type TestAccount } from '../../support/testServer';
 import {

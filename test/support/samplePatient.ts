@@ -9,7 +9,7 @@ import {
   type Region,
 } from '@semblante/domain';
 import sharp from 'sharp';
-import frontal from '../../../dev/samplePatient/frontal.json';
+import frontal from '../../dev/samplePatient/frontal.json';
 
 export const SAMPLE_FACE = { faceBox: frontal.faceBox, contours: frontal.contours };
 const SAMPLE_POLYGONS = zonePolygons(frontal.contours, frontal)!;
@@ -35,7 +35,7 @@ export function createSelections(region: Region, procedureCode: ProcedureCode): 
 
 /** The sample patient's frontal photo as a 3:4 JPEG that is `height` pixels high. */
 export function loadSamplePhoto(height: number): Promise<Buffer> {
-  return sharp(require.resolve('../../../dev/samplePatient/yaw_p000.jpg'))
+  return sharp(require.resolve('../../dev/samplePatient/yaw_p000.jpg'))
     .resize({ height })
     .jpeg({ quality: 95 })
     .toBuffer();
