@@ -1,4 +1,4 @@
-import { act, render, renderHook } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Provider } from 'react-redux';
 import { KitProvider } from '../../src/components/kit';
@@ -29,6 +29,14 @@ export async function actAndFlush(action: () => unknown = () => {}) {
     await action();
   });
   await act(flushPromises);
+}
+
+export function pressControl(role: 'button' | 'checkbox' | 'switch', name: string | RegExp) {
+  return actAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
 }
 
 /**

@@ -11,6 +11,7 @@ import {
 import fc from 'fast-check';
 import mapValues from 'lodash-es/mapValues';
 import samplePhoto from '../../dev/samplePatient/frontal.json';
+import { createUniformArbitrary } from '../support/uniformArbitrary';
 
 /** The seed is fixed so that a failure is reproducible. */
 export const PROPERTY_OPTIONS = { seed: 26, numRuns: 60 };
@@ -31,10 +32,7 @@ export const DEFAULT_POSE: Pose = {
   rollDeg: 0,
 };
 
-/** Uniform in [min, max]. `fc.double` would concentrate its values around zero. */
-export function createRange(min: number, max: number) {
-  return fc.integer({ min: 0, max: 1000 }).map(step => min + ((max - min) * step) / 1000);
-}
+
 
 export function mapContours(
   contours: FaceContours,
@@ -78,22 +76,22 @@ export const poseArbitrary: fc.Arbitrary<Pose> = fc.record({
     { width: 1350, height: 1350 },
     { width: 1280, height: 720 },
   ),
-  origin: fc.record({ x: createRange(0.35, 0.65), y: createRange(0.3, 0.5) }),
-  scale: createRange(0.1, 0.24),
-  rollDeg: createRange(-25, 25),
+  origin: fc.record({ x: createUniformArbitrary(0.35, 0.65), y: createUniformArbitrary(0.3, 0.5) }),
+  scale: createUniformArbitrary(0.1, 0.24),
+  rollDeg: createUniformArbitrary(-25, 25),
 });
 
 /** `SAMPLE_FACE` with other proportions. Offsets are in pupil distances. */
 export const faceArbitrary: fc.Arbitrary<FaceContours> = fc
   .record({
-    ovalScaleX: createRange(0.9, 1.1),
+    ovalScaleX: createUniformArbitrary(0.9, 1.1),
     // A slight yaw shifts the oval relative to the features.
-    ovalOffsetX: createRange(-0.1, 0.1),
-    upperScaleY: createRange(0.85, 1.2),
-    lowerScaleY: createRange(0.88, 1.15),
-    noseScaleX: createRange(0.85, 1.3),
-    mouthScaleX: createRange(0.85, 1.2),
-    lowerLipOffsetY: fc.oneof(fc.constant(0), createRange(0, 0.15)),
+    ovalOffsetX: createUniformArbitrary(-0.1, 0.1),
+    upperScaleY: createUniformArbitrary(0.85, 1.2),
+    lowerScaleY: createUniformArbitrary(0.88, 1.15),
+    noseScaleX: createUniformArbitrary(0.85, 1.3),
+    mouthScaleX: createUniformArbitrary(0.85, 1.2),
+    lowerLipOffsetY: fc.oneof(fc.constant(0), createUniformArbitrary(0, 0.15)),
   })
   .map(shape =>
     mapContours(SAMPLE_FACE, (point, contourName) => {

@@ -14,17 +14,8 @@ import {
   type ZonePolygons,
 } from '@semblante/domain';
 import fc from 'fast-check';
-import {
-  createRange,
-  DEFAULT_POSE,
-  faceArbitrary,
-  mapContours,
-  poseArbitrary,
-  projectFace,
-  projectPoint,
-  PROPERTY_OPTIONS,
-  SAMPLE_FACE,
-} from './faceArbitraries';
+import { createUniformArbitrary } from '../support/uniformArbitrary';
+import { DEFAULT_POSE, faceArbitrary, mapContours, poseArbitrary, projectFace, projectPoint, PROPERTY_OPTIONS, SAMPLE_FACE } from './faceArbitraries';
 
 function computePolygons(face: FaceContours, pose = DEFAULT_POSE) {
   return zonePolygons(projectFace(face, pose), pose.imageSize);
@@ -114,7 +105,7 @@ describe('zonePolygons, for any proportions and pose', () => {
     const defaultPolygons = computePolygons(SAMPLE_FACE)!;
     const property = fc.property(
       poseArbitrary,
-      fc.record({ x: createRange(-1, 1), y: createRange(-1, 2) }),
+      fc.record({ x: createUniformArbitrary(-1, 1), y: createUniformArbitrary(-1, 2) }),
       (pose, facePoint) => {
         const [expectedCode] = findContainingZones(
           defaultPolygons,

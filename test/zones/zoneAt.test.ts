@@ -2,7 +2,8 @@ import { containsPoint, ZONE_CODES, zoneAt, zonePolygons, type Size } from '@sem
 import fc from 'fast-check';
 import maxBy from 'lodash-es/maxBy';
 import samplePhoto from '../../dev/samplePatient/frontal.json';
-import { createRange, PROPERTY_OPTIONS } from './faceArbitraries';
+import { createUniformArbitrary } from '../support/uniformArbitrary';
+import { PROPERTY_OPTIONS } from './faceArbitraries';
 
 const HIT_SLOP = 22;
 const DISPLAY_SIZE = { width: 600, height: 800 };
@@ -16,7 +17,7 @@ function getPointBelowSubmental(offset: number, displaySize: Size) {
 
 describe('zoneAt', () => {
   it('returns the zone that contains the point', () => {
-    const pointArbitrary = fc.record({ x: createRange(0.25, 0.75), y: createRange(0.25, 0.75) });
+    const pointArbitrary = fc.record({ x: createUniformArbitrary(0.25, 0.75), y: createUniformArbitrary(0.25, 0.75) });
     const property = fc.property(pointArbitrary, point => {
       const expectedCode = ZONE_CODES.find(code => containsPoint(polygons[code], point));
       fc.pre(expectedCode !== undefined);

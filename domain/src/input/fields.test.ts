@@ -11,7 +11,7 @@ import {
 
 const PROPERTY_OPTIONS = { seed: 1985, numRuns: 1000 };
 const SPECIAL_CHARACTERS = ['e', ' ', '\n', '\0', '\u00a0', '\u0301', '\u200b', '\ud83d', '\udc89'];
-const arbitraryText = fc.oneof(
+const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.string({ unit: fc.constantFrom(...SPECIAL_CHARACTERS) }),
 );
@@ -49,7 +49,7 @@ describe.each([
   ['freeTextSchema', freeTextSchema],
 ])('%s', (_name, schema) => {
   it('is idempotent, so the server stores what the phone validated', () => {
-    const property = fc.property(arbitraryText, input => {
+    const property = fc.property(textArbitrary, input => {
       const parsed = schema.parse(input);
       expect(schema.parse(parsed)).toBe(parsed);
     });
@@ -57,14 +57,14 @@ describe.each([
   });
 
   it('returns the same text for composed and decomposed input', () => {
-    const property = fc.property(arbitraryText, input => {
+    const property = fc.property(textArbitrary, input => {
       expect(schema.parse(input.normalize('NFD'))).toBe(schema.parse(input.normalize('NFC')));
     });
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
   it('returns no NUL or lone surrogate, which PostgreSQL cannot store', () => {
-    const property = fc.property(arbitraryText, input => {
+    const property = fc.property(textArbitrary, input => {
       expect(schema.parse(input) ?? '').not.toMatch(/\0|\p{Surrogate}/u);
     });
     fc.assert(property, PROPERTY_OPTIONS);

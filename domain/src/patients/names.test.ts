@@ -3,8 +3,8 @@ import { normalizeName, searchByName, suggestByName } from './names';
 
 const PROPERTY_OPTIONS = { seed: 1985, numRuns: 300 };
 // A small alphabet produces many duplicate names and shared prefixes.
-const arbitraryName = fc.string({ unit: fc.constantFrom(...'aAâeÉcçnÑß ’´-'), maxLength: 6 });
-const arbitraryPatients = fc.array(arbitraryName, { size: 'medium' }).map(createPatients);
+const nameArbitrary = fc.string({ unit: fc.constantFrom(...'aAâeÉcçnÑß ’´-'), maxLength: 6 });
+const patientsArbitrary = fc.array(nameArbitrary, { size: 'medium' }).map(createPatients);
 
 interface NamedPatient {
   id: string;
@@ -21,7 +21,7 @@ function getNames(patients: NamedPatient[]): string[] {
 
 describe('normalizeName', () => {
   it('ignores case and Unicode composition', () => {
-    const property = fc.property(arbitraryName, name => {
+    const property = fc.property(nameArbitrary, name => {
       expect(normalizeName(name.toUpperCase().normalize('NFD'))).toBe(normalizeName(name));
     });
     fc.assert(property, PROPERTY_OPTIONS);
@@ -66,7 +66,7 @@ describe('searchByName', () => {
   });
 
   it('returns a prefix of the full result for any limit', () => {
-    const property = fc.property(arbitraryPatients, fc.nat(25), (patients, limit) => {
+    const property = fc.property(patientsArbitrary, fc.nat(25), (patients, limit) => {
       const expected = searchByName(patients, 'a').slice(0, limit);
       expect(searchByName(patients, 'a', limit)).toEqual(expected);
     });
@@ -74,7 +74,7 @@ describe('searchByName', () => {
   });
 
   it('returns the same result for reversed input', () => {
-    const property = fc.property(arbitraryPatients, patients => {
+    const property = fc.property(patientsArbitrary, patients => {
       const reversed = [...patients].reverse();
       expect(searchByName(reversed, '', 5)).toEqual(searchByName(patients, '', 5));
     });

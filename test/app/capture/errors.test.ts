@@ -3,14 +3,8 @@ import { ApiError } from '../../../src/services/api/ApiError';
 import type { CameraFault } from '../../../src/services/camera/Camera';
 import { createDeferred } from '../../support/deferred';
 import { createFace } from '../../support/GuideSimulator';
-import { actAndFlush } from '../../support/renderWithServices';
-import {
-  createCaptureFixture,
-  getAnnouncements,
-  pressButton,
-  setAppState,
-  type CaptureFixture,
-} from './renderCaptureScreen';
+import { actAndFlush, pressButton } from '../../support/renderWithServices';
+import { createCaptureFixture, getAnnouncements, setAppState, type CaptureFixture } from './renderCaptureScreen';
 
 let fixture: CaptureFixture;
 beforeEach(async () => {
@@ -59,7 +53,11 @@ describe('without the camera permission', () => {
 });
 
 describe('the camera lifecycle', () => {
-  beforeEach(() => fixture.renderScreen());
+let navigation: Awaited<ReturnType<CaptureFixture['renderScreen']>>;
+
+beforeEach(async () => {
+navigation = await fixture.renderScreen();
+});
 
   it('stops the camera while the app is in the background', async () => {
     await setAppState('background');
@@ -67,7 +65,7 @@ describe('the camera lifecycle', () => {
   });
 
   it('stops the camera while another screen is focused', async () => {
-    await actAndFlush(() => fixture.navigation.navigate('Zones', { sessionId: fixture.sessionId }));
+    await actAndFlush(() => navigation.navigate('Zones', { sessionId: fixture.sessionId }));
     expect(fixture.camera.isRunning()).toBe(false);
   });
 

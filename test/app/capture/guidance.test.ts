@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setPreference } from '../../../src/store/settings/thunks';
 import { createFace } from '../../support/GuideSimulator';
-import {
-  advanceTime,
-  createCaptureFixture,
-  getAnnouncements,
-  pressButton,
-  renderCaptureScreen,
-  type CaptureFixture,
-} from './renderCaptureScreen';
+import { pressButton, pressControl } from '../../support/renderWithServices';
+import { advanceTime, createCaptureFixture, getAnnouncements, renderCaptureScreen, type CaptureFixture } from './renderCaptureScreen';
 
 const FRONTAL_FACE = createFace('frontal');
 
@@ -101,7 +95,7 @@ describe('a returning patient', () => {
   });
 
   it('has no ghost after it is switched off', async () => {
-    await pressButton('Overlay the last visit’s photo');
+    await pressControl('switch', 'Overlay the last visit’s photo');
     expect(queryGhostImage()).toBeNull();
   });
 });

@@ -1,23 +1,18 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { Angle, DetectedFace } from '@semblante/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState, type AppStateStatus } from 'react-native';
 import { CaptureScreen } from '../../../src/screens/CaptureScreen';
 import { setPreference } from '../../../src/store/settings/thunks';
-import type { Routes } from '../../../src/types/navigation';
 import { createFace } from '../../support/GuideSimulator';
 import { createMemoryServices } from '../../support/memoryServices';
-import { actAndFlush, renderWithServices } from '../../support/renderWithServices';
+import { EmptyScreen, renderScreenStack, Stack } from '../../support/renderScreenStack';
+import { actAndFlush, pressButton } from '../../support/renderWithServices';
 import { launchSignedInApp } from '../../support/testApp';
 import { createMockCamera } from './createMockCamera';
 
 const READING_INTERVAL_MS = 250;
-const Stack = createNativeStackNavigator<Routes>();
 
-function EmptyScreen() {
-  return null;
-}
+
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -34,22 +29,21 @@ export async function createCaptureFixture(capturedAngles: readonly Angle[] = []
   const patientId = await app.createPatient();
   const sessionId = await app.createDraft(patientId, { angles: capturedAngles });
   await app.runThunk(setPreference('preparationSeen', true));
-  const navigation = createNavigationContainerRef<Routes>();
+  
 
   function renderScreen(retakeAngle?: Angle) {
     const routes = [
       { name: 'Patients' },
       { name: 'Capture', params: { sessionId, angle: retakeAngle } },
     ];
-    return renderWithServices(
+    return renderScreenStack(
       app,
-      <NavigationContainer ref={navigation} initialState={{ routes }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+      routes,
+<>
           <Stack.Screen name="Patients" component={EmptyScreen} />
           <Stack.Screen name="Capture" component={CaptureScreen} />
           <Stack.Screen name="Zones" component={EmptyScreen} />
-        </Stack.Navigator>
-      </NavigationContainer>,
+        </>,
     );
   }
 
@@ -76,7 +70,6 @@ export async function createCaptureFixture(capturedAngles: readonly Angle[] = []
     camera,
     patientId,
     sessionId,
-    navigation,
     renderScreen,
     sendReading,
     streamReadings,
@@ -97,9 +90,6 @@ export function advanceTime(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
 
-export function pressButton(label: string) {
-  return actAndFlush(() => fireEvent.press(screen.getByLabelText(label)));
-}
 
 export function setAppState(state: AppStateStatus) {
   return actAndFlush(() => {

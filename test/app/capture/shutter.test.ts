@@ -1,13 +1,8 @@
 import { ANGLES } from '@semblante/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFace } from '../../support/GuideSimulator';
-import { actAndFlush } from '../../support/renderWithServices';
-import {
-  createCaptureFixture,
-  pressButton,
-  renderCaptureScreen,
-  type CaptureFixture,
-} from './renderCaptureScreen';
+import { actAndFlush, pressButton, pressControl } from '../../support/renderWithServices';
+import { createCaptureFixture, renderCaptureScreen, type CaptureFixture } from './renderCaptureScreen';
 
 const FRONTAL_FACE = createFace('frontal');
 
@@ -26,7 +21,7 @@ describe('auto-capture', () => {
 
   it('does not fire after it is switched off', async () => {
     const { camera, streamReadings } = await renderCaptureScreen();
-    await pressButton('Auto-capture');
+    await pressControl('switch', 'Auto-capture');
     await streamReadings([FRONTAL_FACE], 2000);
     expect(camera.takeStill).not.toHaveBeenCalled();
   });
@@ -45,7 +40,8 @@ describe('the shutter button', () => {
   });
 
   it('replaces Capture with Zones after the fifth photo', async () => {
-    const { navigation, captureManually } = await renderCaptureScreen(ANGLES.slice(0, 4));
+    const { renderScreen, captureManually } = await createCaptureFixture(ANGLES.slice(0, 4));
+const navigation = await renderScreen();
     await captureManually('rightProfile');
     expect(navigation.getRootState()?.routes).toMatchObject([
       { name: 'Patients' },

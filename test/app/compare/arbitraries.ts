@@ -1,6 +1,7 @@
 import type { Box, Size } from '@semblante/domain';
 import fc from 'fast-check';
 import { fitPhoto } from '../../../src/hooks/compare/fit';
+import { createUniformArbitrary } from '../../support/uniformArbitrary';
 
 export const EPSILON = 1e-6;
 
@@ -8,16 +9,10 @@ export function assertProperty<Values>(property: fc.IProperty<Values>) {
   fc.assert(property, { seed: 4, numRuns: 200 });
 }
 
-/** Uniformly distributed, unlike `fc.double`, which is biased toward zero. */
-export function createUniformArbitrary(min: number, max: number) {
-  const stepCount = 10_000;
-  return fc.integer({ min: 0, max: stepCount }).map(step => min + ((max - min) * step) / stepCount);
-}
+export const fractionArbitrary = createUniformArbitrary(0, 1);
+export const normalizedPointArbitrary = fc.record({ x: fractionArbitrary, y: fractionArbitrary });
 
-export const anyFraction = createUniformArbitrary(0, 1);
-export const anyNormalizedPoint = fc.record({ x: anyFraction, y: anyFraction });
-
-export const anyPhoto = fc.record({
+export const photoArbitrary = fc.record({
   width: fc.integer({ min: 200, max: 2048 }),
   height: fc.integer({ min: 200, max: 2048 }),
   faceBox: fc.option(
@@ -31,16 +26,16 @@ export const anyPhoto = fc.record({
   contours: fc.constant(null),
 });
 
-export const anyContainerSize = fc.record({
+export const containerSizeArbitrary = fc.record({
   width: createUniformArbitrary(280, 1366),
   height: createUniformArbitrary(200, 1366),
 });
 
-export const anyFit = fc
-  .tuple(anyPhoto, anyContainerSize)
+export const fitArbitrary = fc
+  .tuple(photoArbitrary, containerSizeArbitrary)
   .map(([photo, containerSize]) => fitPhoto(photo, containerSize));
 
-export const anyZoom = fc.record({
+export const zoomArbitrary = fc.record({
   scale: createUniformArbitrary(1, 4),
   x: createUniformArbitrary(-0.5, 1.5),
   y: createUniformArbitrary(-0.5, 1.5),

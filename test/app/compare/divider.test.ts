@@ -11,25 +11,17 @@ import {
 } from '../../../src/hooks/compare/divider';
 import { fitPhoto } from '../../../src/hooks/compare/fit';
 import { NO_ZOOM, placeBox } from '../../../src/hooks/compare/zoom';
-import {
-  anyContainerSize,
-  anyFraction,
-  anyPhoto,
-  anyZoom,
-  assertProperty,
-  containsBox,
-  createUniformArbitrary,
-  EPSILON,
-} from './arbitraries';
+import { createUniformArbitrary } from '../../support/uniformArbitrary';
+import { containerSizeArbitrary, fractionArbitrary, photoArbitrary, zoomArbitrary, assertProperty, containsBox, EPSILON } from './arbitraries';
 
 const HANDLE_RADIUS = 24;
 const BACK_SWIPE_WIDTH = 20;
-const anyWidth = createUniformArbitrary(200, 1366);
-const anyHandleOffset = createUniformArbitrary(1 - HANDLE_RADIUS, HANDLE_RADIUS - 1);
+const widthArbitrary = createUniformArbitrary(200, 1366);
+const handleOffsetArbitrary = createUniformArbitrary(1 - HANDLE_RADIUS, HANDLE_RADIUS - 1);
 
 test('the handle never overlaps the back-swipe area at either edge', () => {
   assertProperty(
-    fc.property(anyFraction, anyWidth, (divider, width) => {
+    fc.property(fractionArbitrary, widthArbitrary, (divider, width) => {
       const centerX = handleX(divider, width);
       const edgeDistance = Math.min(centerX, width - centerX) - HANDLE_RADIUS;
       expect(edgeDistance).toBeGreaterThan(BACK_SWIPE_WIDTH - EPSILON);
@@ -38,9 +30,9 @@ test('the handle never overlaps the back-swipe area at either edge', () => {
 });
 
 test('touching the handle off-center does not move the divider', () => {
-  const anyInnerDivider = createUniformArbitrary(0.25, 0.75);
+  const innerDividerArbitrary = createUniformArbitrary(0.25, 0.75);
   assertProperty(
-    fc.property(anyInnerDivider, anyWidth, anyHandleOffset, (divider, width, handleOffset) => {
+    fc.property(innerDividerArbitrary, widthArbitrary, handleOffsetArbitrary, (divider, width, handleOffset) => {
       const touchX = divider * width + handleOffset;
       expect(dividerUnder(touchX, gripOffset(touchX, divider, width), width)).toBeCloseTo(divider);
     }),
@@ -54,7 +46,7 @@ test.each([
   { touchX: 600, expected: 1 },
 ])('a touch at x=$touchX of 390 sets the divider to exactly $expected', ({ touchX, expected }) => {
   assertProperty(
-    fc.property(anyHandleOffset, handleOffset => {
+    fc.property(handleOffsetArbitrary, handleOffset => {
       expect(dividerUnder(touchX, handleOffset, 390)).toBe(expected);
     }),
   );
@@ -74,7 +66,7 @@ test.each([
 
 test('a full sweep triggers two haptics, at the center and the end, for any step sizes', () => {
   assertProperty(
-    fc.property(fc.array(anyFraction), steps => {
+    fc.property(fc.array(fractionArbitrary), steps => {
       const positions = [0, ...steps, 0.75, 1].sort((a, b) => a - b);
       const hapticPositions = positions.filter(
         (position, index) => index > 0 && meetsLandmark(positions[index - 1], position),
@@ -93,12 +85,12 @@ test.each([
 });
 
 test('the simulation label is required whenever the after side lacks the complete watermark', () => {
-  const anyView = fc.record({
-    zoom: fc.oneof(fc.constant(NO_ZOOM), anyZoom),
+  const viewArbitrary = fc.record({
+    zoom: fc.oneof(fc.constant(NO_ZOOM), zoomArbitrary),
     divider: createUniformArbitrary(0, 0.999),
   });
   assertProperty(
-    fc.property(anyPhoto, anyContainerSize, anyView, (photo, containerSize, { zoom, divider }) => {
+    fc.property(photoArbitrary, containerSizeArbitrary, viewArbitrary, (photo, containerSize, { zoom, divider }) => {
       const fit = fitPhoto(photo, containerSize);
       const { width, height } = fit.viewport;
       const afterSide = { x: divider * width, y: 0, width: (1 - divider) * width, height };

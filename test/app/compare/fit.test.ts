@@ -4,9 +4,9 @@ import frontal from '../../../dev/samplePatient/frontal.json';
 import { fitPhoto } from '../../../src/hooks/compare/fit';
 import { NO_ZOOM, placeBox, viewOfZone } from '../../../src/hooks/compare/zoom';
 import {
-  anyContainerSize,
-  anyFit,
-  anyPhoto,
+  containerSizeArbitrary,
+  fitArbitrary,
+  photoArbitrary,
   assertProperty,
   containsBox,
   createBoxAtOrigin,
@@ -14,7 +14,7 @@ import {
 
 test('the photo covers the viewport', () => {
   assertProperty(
-    fc.property(anyFit, fit => {
+    fc.property(fitArbitrary, fit => {
       expect(containsBox(fit.photo, createBoxAtOrigin(fit.viewport))).toBe(true);
     }),
   );
@@ -22,7 +22,7 @@ test('the photo covers the viewport', () => {
 
 test('the viewport shows nothing outside the standard framing', () => {
   assertProperty(
-    fc.property(anyPhoto, anyContainerSize, (photo, containerSize) => {
+    fc.property(photoArbitrary, containerSizeArbitrary, (photo, containerSize) => {
       const fit = fitPhoto(photo, containerSize);
       const framing = placeBox(fit, NO_ZOOM, standardFraming(photo));
       expect(containsBox(framing, createBoxAtOrigin(fit.viewport))).toBe(true);
@@ -32,7 +32,7 @@ test('the viewport shows nothing outside the standard framing', () => {
 
 test('the photo keeps its aspect ratio', () => {
   assertProperty(
-    fc.property(anyPhoto, anyContainerSize, (photo, containerSize) => {
+    fc.property(photoArbitrary, containerSizeArbitrary, (photo, containerSize) => {
       const { width, height } = fitPhoto(photo, containerSize).photo;
       expect(width / height).toBeCloseTo(photo.width / photo.height);
     }),
@@ -41,7 +41,7 @@ test('the photo keeps its aspect ratio', () => {
 
 test('the viewport fits its container exactly along at least one axis', () => {
   assertProperty(
-    fc.property(anyPhoto, anyContainerSize, (photo, containerSize) => {
+    fc.property(photoArbitrary, containerSizeArbitrary, (photo, containerSize) => {
       const { width, height } = fitPhoto(photo, containerSize).viewport;
       const smallestMargin = Math.min(containerSize.width - width, containerSize.height - height);
       expect(smallestMargin).toBeCloseTo(0, 6);
@@ -52,7 +52,7 @@ test('the viewport fits its container exactly along at least one axis', () => {
 test('a face inside the photo and the standard framing is never cropped', () => {
   const photoBounds = createBoxAtOrigin({ width: 1, height: 1 });
   assertProperty(
-    fc.property(anyPhoto, anyContainerSize, (photo, containerSize) => {
+    fc.property(photoArbitrary, containerSizeArbitrary, (photo, containerSize) => {
       const { faceBox } = photo;
       fc.pre(faceBox !== null);
       fc.pre(containsBox(photoBounds, faceBox) && containsBox(standardFraming(photo), faceBox));

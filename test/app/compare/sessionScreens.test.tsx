@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { actAndFlush } from '../../support/renderWithServices';
+import { actAndFlush, pressButton } from '../../support/renderWithServices';
 import { launchSignedInApp, MALAR_FILLER, type TestApp } from '../../support/testApp';
-import { pressButton, renderSessionScreen } from './renderSessionScreen';
+import { renderSessionScreen } from './renderSessionScreen';
 
 jest.useFakeTimers();
 
@@ -18,8 +18,8 @@ beforeEach(async () => {
 describe('Projection without a result', () => {
   async function renderAfterGeneration() {
     await app.generateProjection(sessionId);
-    await renderSessionScreen(app, 'Projection', sessionId);
-  }
+    return renderSessionScreen(app, 'Projection', sessionId);
+}
 
   test.each([
     ['generation_timeout', /more than 60 seconds/, 'Try again'],
@@ -46,9 +46,9 @@ describe('Projection without a result', () => {
 
   test('Adjust selections returns to Zones', async () => {
     app.services.server.setModelBehaviour('refuse');
-    await renderAfterGeneration();
+const navigation = await renderAfterGeneration();
     await pressButton('Adjust selections');
-    expect(screen.getByText('Zones screen')).toBeOnTheScreen();
+    expect(navigation.getRootState()?.routes).toMatchObject([{ name: 'Zones' }]);
   });
 
   test('reconnecting replaces the offline message with Generate', async () => {

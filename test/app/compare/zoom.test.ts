@@ -10,16 +10,10 @@ import {
   settleZoom,
   type Zoom,
 } from '../../../src/hooks/compare/zoom';
-import {
-  anyFit,
-  anyNormalizedPoint,
-  anyZoom,
-  assertProperty,
-  containsBox,
-  createUniformArbitrary,
-} from './arbitraries';
+import { createUniformArbitrary } from '../../support/uniformArbitrary';
+import { fitArbitrary, normalizedPointArbitrary, zoomArbitrary, assertProperty, containsBox } from './arbitraries';
 
-const anyPinchFactor = createUniformArbitrary(1, 6);
+const pinchFactorArbitrary = createUniformArbitrary(1, 6);
 
 function expectCloseTo(actual: Point | Box, expected: Point | Box) {
   expect(actual).toEqual(mapValues(expected, value => expect.closeTo(value, 5)));
@@ -47,7 +41,7 @@ function applyPinch(fit: Fit, zoom: Zoom, center: Point, factor: number): Zoom {
 
 test('a zoomed view stays inside the unzoomed view', () => {
   assertProperty(
-    fc.property(anyFit, anyZoom, (fit, zoom) => {
+    fc.property(fitArbitrary, zoomArbitrary, (fit, zoom) => {
       expect(containsBox(getVisibleRegion(fit, NO_ZOOM), getVisibleRegion(fit, zoom))).toBe(true);
     }),
   );
@@ -55,7 +49,7 @@ test('a zoomed view stays inside the unzoomed view', () => {
 
 test('settleZoom does not move the photo', () => {
   assertProperty(
-    fc.property(anyFit, anyZoom, (fit, zoom) => {
+    fc.property(fitArbitrary, zoomArbitrary, (fit, zoom) => {
       expectCloseTo(placePhoto(fit, settleZoom(fit, zoom)), placePhoto(fit, zoom));
     }),
   );
@@ -63,7 +57,7 @@ test('settleZoom does not move the photo', () => {
 
 test('a pinch multiplies the scale, up to 4', () => {
   assertProperty(
-    fc.property(anyFit, anyZoom, anyPinchFactor, (fit, zoom, factor) => {
+    fc.property(fitArbitrary, zoomArbitrary, pinchFactorArbitrary, (fit, zoom, factor) => {
       const { scale } = applyPinch(fit, zoom, { x: 100, y: 100 }, factor);
       expect(scale).toBeCloseTo(Math.min(4, zoom.scale * factor));
     }),
@@ -72,7 +66,7 @@ test('a pinch multiplies the scale, up to 4', () => {
 
 test('a pinch keeps the photo point between the touches fixed', () => {
   assertProperty(
-    fc.property(anyFit, anyZoom, anyNormalizedPoint, anyPinchFactor, (fit, zoom, point, factor) => {
+    fc.property(fitArbitrary, zoomArbitrary, normalizedPointArbitrary, pinchFactorArbitrary, (fit, zoom, point, factor) => {
       const center = toPixels(point, fit.viewport);
       const nextZoom = applyPinch(fit, zoom, center, factor);
       expectCloseTo(photoPointAt(fit, nextZoom, center), photoPointAt(fit, zoom, center));
@@ -83,7 +77,7 @@ test('a pinch keeps the photo point between the touches fixed', () => {
 test('two touches at the same point reset the zoom instead of dividing by zero', () => {
   const touches = createTouchPair({ x: 100, y: 100 }, 0);
   assertProperty(
-    fc.property(anyFit, anyZoom, (fit, zoom) => {
+    fc.property(fitArbitrary, zoomArbitrary, (fit, zoom) => {
       const nextZoom = pinchedZoom(fit, startPinch(fit, zoom, ...touches), ...touches);
       expectCloseTo(placePhoto(fit, nextZoom), fit.photo);
     }),
@@ -92,7 +86,7 @@ test('two touches at the same point reset the zoom instead of dividing by zero',
 
 test('a double tap keeps the tapped photo point fixed', () => {
   assertProperty(
-    fc.property(anyFit, anyNormalizedPoint, (fit, point) => {
+    fc.property(fitArbitrary, normalizedPointArbitrary, (fit, point) => {
       const tapPoint = toPixels(point, fit.viewport);
       const nextZoom = doubleTapZoom(fit, NO_ZOOM, tapPoint);
       expectCloseTo(photoPointAt(fit, nextZoom, tapPoint), photoPointAt(fit, NO_ZOOM, tapPoint));

@@ -1,16 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { removeSession } from '../../../src/store/sessions/thunks';
-import { actAndFlush } from '../../support/renderWithServices';
-import {
-  createCapturedDraft,
-  getZoneCodesInState,
-  getZonePaths,
-  pressControl,
-  renderZonesScreen,
-  tapPhoto,
-  tapZone,
-  type CapturedDraft,
-} from './renderZonesScreen';
+import { actAndFlush, pressControl } from '../../support/renderWithServices';
+import { createCapturedDraft, getZoneCodesInState, getZonePaths, renderZonesScreen, tapPhoto, tapZone, type CapturedDraft } from './renderZonesScreen';
 
 let draft: CapturedDraft;
 let navigation: Awaited<ReturnType<typeof renderZonesScreen>>;

@@ -1,5 +1,3 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   centerOf,
   standardFraming,
@@ -16,16 +14,13 @@ import samplePhoto from '../../../dev/samplePatient/frontal.json';
 import { getZoneMapFrame } from '../../../src/components/zones/photoLayout';
 import { zoneStyles } from '../../../src/config/zones';
 import { ZonesScreen } from '../../../src/screens/ZonesScreen';
-import type { Routes } from '../../../src/types/navigation';
-import { actAndFlush, renderWithServices } from '../../support/renderWithServices';
+import { EmptyScreen, renderScreenStack, Stack } from '../../support/renderScreenStack';
+import { actAndFlush } from '../../support/renderWithServices';
 import { launchSignedInApp } from '../../support/testApp';
 
 const VIEWPORT = { width: 390, height: 640 };
-const Stack = createNativeStackNavigator<Routes>();
 
-function EmptyScreen() {
-  return null;
-}
+
 
 export async function createCapturedDraft() {
   const app = await launchSignedInApp();
@@ -38,27 +33,23 @@ export type CapturedDraft = Awaited<ReturnType<typeof createCapturedDraft>>;
 
 /** Returns the navigation ref. The screens that Zones navigates to render nothing. */
 export async function renderZonesScreen({ app, sessionId }: CapturedDraft) {
-  const navigation = createNavigationContainerRef<Routes>();
-  await renderWithServices(
+  const routes = [{ name: 'Zones', params: { sessionId } }];
+const navigation = await renderScreenStack(
     app,
-    <NavigationContainer ref={navigation}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Zones" component={ZonesScreen} initialParams={{ sessionId }} />
+    routes,
+<>
+        <Stack.Screen name="Zones" component={ZonesScreen}  />
         <Stack.Screen name="Capture" component={EmptyScreen} />
         <Stack.Screen name="PatientForm" component={EmptyScreen} />
         <Stack.Screen name="Projection" component={EmptyScreen} />
         <Stack.Screen name="SessionReview" component={EmptyScreen} />
-      </Stack.Navigator>
-    </NavigationContainer>,
+      </>,
   );
   const viewport = screen.getByTestId('zones-viewport');
   await actAndFlush(() => fireEvent(viewport, 'layout', { nativeEvent: { layout: VIEWPORT } }));
   return navigation;
 }
 
-export function pressControl(role: 'button' | 'checkbox' | 'switch', name: string | RegExp) {
-  return actAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
-}
 
 /** `point` is normalized to the sample patient's frontal photo. */
 export function tapPhoto(point: Point) {
