@@ -4,7 +4,7 @@ import { findForbiddenModules } from './native/findForbiddenModules';
 import { type Platform, PLATFORMS, ROOT, runCommand, runReactNativeCli } from './native/project';
 
 const API_URL = process.env.SEMBLANTE_API_URL ?? 'https://api.example.com';
-const HOST = `${process.platform}-${process.arch}`;
+const HOST_PLATFORM = `${process.platform}-${process.arch}`;
 const HERMESC_DIRECTORIES: Partial<Record<string, string>> = {
   'darwin-arm64': 'osx-bin',
   'darwin-x64': 'osx-bin',
@@ -46,9 +46,9 @@ function checkBundleContents(bundlePath: string): void {
 }
 
 function compileBytecode(bundlePath: string): void {
-  const hermescDirectory = HERMESC_DIRECTORIES[HOST];
+  const hermescDirectory = HERMESC_DIRECTORIES[HOST_PLATFORM];
   if (!hermescDirectory) {
-    console.warn(`Bytecode was not compiled: hermes-compiler has no binary for ${HOST}`);
+    console.warn(`Bytecode was not compiled: hermes-compiler has no binary for ${HOST_PLATFORM}`);
     return;
   }
   const hermescPath = require.resolve(`hermes-compiler/hermesc/${hermescDirectory}/hermesc`);

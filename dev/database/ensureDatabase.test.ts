@@ -30,7 +30,7 @@ it('creates a missing database', async () => {
   await expect(runStatement(url, 'select 1').finally(drop)).resolves.toBeUndefined();
 });
 
-it('says to start PostgreSQL when no server is running', async () => {
+it('rejects with instructions to start PostgreSQL when no server is running', async () => {
   const emptyDirectory = scratchFolder();
 
   await expect(ensureDatabase(`postgres:///records?host=${emptyDirectory}`)).rejects.toThrow(
@@ -42,7 +42,7 @@ it.each([
   ['the role does not exist', '28000', 'createuser --createdb marina'],
   ['the password is wrong', '28P01', 'set DATABASE_URL with a user and password'],
   ['the role lacks a privilege', '42501', 'ALTER ROLE "marina" CREATEDB;'],
-])('names the fix when %s', async (_description, sqlState, expectedAdvice) => {
+])('rejects with the required command or setting when %s', async (_description, sqlState, expectedAdvice) => {
   const url = await startFailingServer(sqlState);
 
   await expect(ensureDatabase(url)).rejects.toThrow(expectedAdvice);

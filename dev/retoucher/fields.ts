@@ -91,10 +91,10 @@ async function addZone(
   await eachRow(0, side, y => {
     for (let cell = y * side; cell < (y + 1) * side; cell += 1) {
       if (reach[cell] === 0) continue;
-      const push = reach[cell] * falloff[cell];
+      const displacementWeight = reach[cell] * falloff[cell];
       const under = cell < drop ? 0 : highlight[cell - drop] * (1 - highlight[cell]);
-      fields.moveX.values[cell] += push * moveX;
-      fields.moveY.values[cell] += push * (moveY + (swelling ? swell * swelling[cell] : 0));
+      fields.moveX.values[cell] += displacementWeight * moveX;
+      fields.moveY.values[cell] += displacementWeight * (moveY + (swelling ? swell * swelling[cell] : 0));
       fields.fine.values[cell] += (1 - fields.fine.values[cell]) * fine * lines[cell];
       fields.folds.values[cell] += (1 - fields.folds.values[cell]) * folds * lines[cell];
       fields.light.values[cell] += reach[cell] * (light * highlight[cell] - shade * under);

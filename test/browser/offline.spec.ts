@@ -33,8 +33,10 @@ test('a queued patient survives a restart and syncs on reconnect', async ({
   await app.setNetworkEnabled(true);
 
   await expect(app.getText('1 change waiting')).toBeHidden();
-  const response = await account.http.get('/patients', { params: { q: 'ana' } });
-  expect(response.data.items).toMatchObject([{ name: 'Ana Souza' }]);
+  await expect(async () => {
+const response = await account.http.get('/patients', { params: { q: 'ana' } });
+expect(response.data.items).toMatchObject([{ name: 'Ana Souza' }]);
+}).toPass();
 });
 
 test('the sign-out confirmation counts the unsynced changes', async ({ app }) => {

@@ -81,7 +81,7 @@ test.describe('with a captured draft', () => {
     }).toPass();
   });
 
-  test('a near miss opens the nearest zone', async ({ app, page }) => {
+  test('a tap within the hit slop opens the nearest zone', async ({ app, page }) => {
     const bounds = (await getZonePath(app, 'submental').boundingBox())!;
 
     await page.touchscreen.tap(bounds.x + bounds.width / 2, bounds.y + bounds.height + 15);

@@ -28,11 +28,15 @@ export function definePatientTests(backend: Backend) {
     for (const name of names) await createTestPatient(api, { name });
   }
 
-  it('normalizes the name and defaults omitted fields to null', async () => {
-    const { id } = await createTestPatient(api, { name: '  maria  da conceição ' });
-    expect(await api.getPatient(id)).toEqual({
-      id,
-      name: 'maria da conceição',
+  it('normalizes the whitespace of a name', async () => {
+const { id } = await createTestPatient(api, { name: '  maria  da conceição ' });
+expect((await api.getPatient(id)).name).toBe('maria da conceição');
+});
+
+it('defaults omitted fields to null', async () => {
+expect(await api.getPatient(patient.id)).toEqual({
+id: patient.id,
+name: 'Ana Souza',
       birthDate: null,
       sex: null,
       phone: null,

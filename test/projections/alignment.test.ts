@@ -152,7 +152,8 @@ describe('when the model shifts, zooms and tints the whole image', () => {
 
     const eye = SAMPLE_FACE.contours.leftEye.map(vertex => toPixels(vertex, photo));
     const isInsideEye = (pixel: Point) => distanceToPolygon(eye, getPixelCenter(pixel)) === 0;
-    expect(listChangedPixels(photo, merged).filter(isInsideEye)).toEqual([]);
+    expect(merged.data.equals(photo.data)).toBe(false);
+expect(listChangedPixels(photo, merged).filter(isInsideEye)).toEqual([]);
   });
 
   describe('and the photo has no contours', () => {

@@ -40,7 +40,7 @@ async function captureRequestForm() {
 }
 
 describe('the request', () => {
-  it('holds the shared fields and the seed in both of its encodings', async () => {
+  it('contains the shared fields and the seed in both of its encodings', async () => {
     const { image, ...textFields } = Object.fromEntries(await captureRequestForm());
 
     expect(textFields).toEqual({
@@ -54,7 +54,7 @@ describe('the request', () => {
     });
   });
 
-  it('holds the input image as a PNG file', async () => {
+  it('contains the input image as a PNG file', async () => {
     const image = (await captureRequestForm()).get('image') as File;
 
     expect(image.type).toBe('image/png');

@@ -15,7 +15,7 @@ const PANEL_LEFT = { before: 16, after: 932 };
 const model = setUpMockModel();
 const stack = setUpTestStack({ model });
 
-/** Generates from a photo whose EXIF data holds `patientName`, and downloads the results. */
+/** Generates from a photo whose EXIF data contains `patientName`, and downloads the results. */
 async function generateImages(account: TestAccount, patientName: string, requestFields = {}) {
   const photo = await sharp(await loadSamplePhoto(FACE.height))
     .withExif({ IFD0: { ImageDescription: patientName }, IFD3: { GPSLatitudeRef: 'S' } })

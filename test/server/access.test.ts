@@ -119,14 +119,14 @@ describe("with the owner's token", () => {
 });
 
 describe("with another practitioner's token", () => {
-  let other: TestAccount;
+  let otherAccount: TestAccount;
   let expectedOwnerData: unknown[];
 
   beforeAll(async () => {
     expectedOwnerData = await getOwnerData();
   });
   beforeEach(async () => {
-    other = await createTestAccount(stack);
+    otherAccount = await createTestAccount(stack);
   });
   afterEach(async () => {
     expect(await getOwnerData()).toEqual(expectedOwnerData);
@@ -135,7 +135,7 @@ describe("with another practitioner's token", () => {
   it.each(Object.entries(ACCOUNT_SCOPED_REQUESTS))(
     "%s succeeds without exposing the owner's data",
     async (_route, sendRequest) => {
-      const response = await sendRequest(other);
+      const response = await sendRequest(otherAccount);
 
       expect(response.status).toBeLessThan(300);
       expect(response.bytes.toString()).not.toMatch(new RegExp(`${owner.id}|${patient.id}`));
@@ -143,33 +143,33 @@ describe("with another practitioner's token", () => {
   );
 
   it.each(Object.entries(RECORD_READS))('%s returns 404', async (_route, sendRequest) => {
-    expect((await sendRequest(other)).outcome).toBe('404 not_found');
+    expect((await sendRequest(otherAccount)).outcome).toBe('404 not_found');
   });
 
   it.each(Object.entries(RECORD_WRITES))('%s returns 403', async (_route, sendRequest) => {
-    expect((await sendRequest(other)).outcome).toBe('403 forbidden');
+    expect((await sendRequest(otherAccount)).outcome).toBe('403 forbidden');
   });
 
   describe('and their own patient and session', () => {
     let save: SessionSaveBody;
-    const postSession = (overrides: object) => other.post('/sessions', { ...save, ...overrides });
+    const postSession = (overrides: object) => otherAccount.post('/sessions', { ...save, ...overrides });
 
     beforeEach(async () => {
-      save = await startSessionSave(other, (await createPatient(other)).id);
+      save = await startSessionSave(otherAccount, (await createPatient(otherAccount)).id);
     });
 
     it.each([
       ["saving under the owner's session id", () => postSession({ id: session.id })],
       ["saving the owner's capture", () => postSession({ captureIds: [capture.id] })],
       ["saving the owner's projection", () => postSession({ projectionId: projection.id })],
-      ["uploading under the owner's capture id", () => uploadCapture(other, save.id, capture.id)],
+      ["uploading under the owner's capture id", () => uploadCapture(otherAccount, save.id, capture.id)],
       [
         "generating in the owner's session",
-        () => requestProjection(other, session.id, save.patientId),
+        () => requestProjection(otherAccount, session.id, save.patientId),
       ],
       [
         "generating under the owner's projection id",
-        () => requestProjection(other, save.id, save.patientId, projection.id),
+        () => requestProjection(otherAccount, save.id, save.patientId, projection.id),
       ],
     ])('%s returns 403', async (_description, sendRequest) => {
       expect((await sendRequest()).outcome).toBe('403 forbidden');
@@ -179,7 +179,7 @@ describe("with another practitioner's token", () => {
       ['capture', () => `/sessions/${save.id}/captures/${capture.id}/image`],
       ['projection', () => `/sessions/${save.id}/projections/${projection.id}/image`],
     ])("reading the owner's %s returns 404", async (_record, getPath) => {
-      expect((await other.get(getPath())).outcome).toBe('404 not_found');
+      expect((await otherAccount.get(getPath())).outcome).toBe('404 not_found');
     });
   });
 });

@@ -78,7 +78,7 @@ describe('after the purge job', () => {
     expect(await findTablesContaining(stack, identifyingValues)).toEqual(['deletion_requests']);
   });
 
-  it('the deletion request holds only ids and timestamps', async () => {
+  it('the deletion request contains only ids and timestamps', async () => {
     expect(await waitForAccountDeletion(stack, account.id)).toEqual({
       id: expect.any(String),
       practitioner_id: account.id,

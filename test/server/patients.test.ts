@@ -36,7 +36,7 @@ describe('POST /patients', () => {
     });
   });
 
-  it('accepts the id as a path parameter, in upper case too', async () => {
+  it('accepts an upper-case id as a path parameter', async () => {
     const id = randomUUID();
 
     const response = await account.post(`/patients/${id.toUpperCase()}`, { name: 'Ana Souza' });

@@ -16,25 +16,25 @@ import {
 
 const stack = setUpTestStack({ model: setUpMockModel() });
 let account: TestAccount;
-let deleted: Consultation;
+let consultation: Consultation;
 
 beforeAll(async () => {
   account = await createTestAccount(stack);
 });
 
 describe.each([
-  ['directly', () => `/sessions/${deleted.session.id}`],
-  ['with its patient', () => `/patients/${deleted.patient.id}`],
+  ['directly', () => `/sessions/${consultation.session.id}`],
+  ['with its patient', () => `/patients/${consultation.patient.id}`],
 ])('a session deleted %s', (_description, getDeletePath) => {
   beforeAll(async () => {
-    deleted = await createConsultation(account);
+    consultation = await createConsultation(account);
     expect((await account.delete(getDeletePath())).outcome).toBe('204');
   });
 
   it.each([
-    ['the session', () => `/sessions/${deleted.session.id}`],
-    ['its capture', () => deleted.capture.imageUrl],
-    ['its projection', () => deleted.projection.imageUrl],
+    ['the session', () => `/sessions/${consultation.session.id}`],
+    ['its capture', () => consultation.capture.imageUrl],
+    ['its projection', () => consultation.projection.imageUrl],
   ])('returns 404 to a read of %s', async (_resource, getPath) => {
     expect((await account.get(getPath())).outcome).toBe('404 not_found');
   });
@@ -43,10 +43,10 @@ describe.each([
     [
       'a save',
       () =>
-        account.post('/sessions', buildSessionSave(deleted.patient.id, { id: deleted.session.id })),
+        account.post('/sessions', buildSessionSave(consultation.patient.id, { id: consultation.session.id })),
     ],
-    ['an upload', () => uploadCapture(account, deleted.session.id, deleted.capture.id)],
-    ['a projection', () => requestProjection(account, deleted.session.id, deleted.patient.id)],
+    ['an upload', () => uploadCapture(account, consultation.session.id, consultation.capture.id)],
+    ['a projection', () => requestProjection(account, consultation.session.id, consultation.patient.id)],
   ])('returns 410 to %s', async (_write, sendRequest) => {
     expect((await sendRequest()).outcome).toBe('410 gone');
   });
@@ -60,7 +60,7 @@ describe.each([
   });
 
   it('leaves only a tombstone row', async () => {
-    const ids = [deleted.session.id, deleted.capture.id, deleted.projection.id];
+    const ids = [consultation.session.id, consultation.capture.id, consultation.projection.id];
 
     expect(await findTablesContaining(stack, ids)).toEqual(['tombstones']);
   });

@@ -113,13 +113,13 @@ describe('replacing an incomplete save', () => {
 
 describe('a session with two projections', () => {
   let sessionId: string;
-  let first: Projection;
-  let second: Projection;
+  let firstProjection: Projection;
+  let secondProjection: Projection;
 
   beforeEach(async () => {
     sessionId = randomUUID();
-    first = (await requestProjection(account, sessionId, patient.id)).body;
-    second = (await requestProjection(account, sessionId, patient.id)).body;
+    firstProjection = (await requestProjection(account, sessionId, patient.id)).body;
+    secondProjection = (await requestProjection(account, sessionId, patient.id)).body;
   });
 
   it('is listed before saving, with its frontal capture and latest projection', async () => {
@@ -130,17 +130,17 @@ describe('a session with two projections', () => {
         status: 'projected',
         captures: [{ angle: 'frontal' }],
         selections: [SELECTION],
-        projection: { id: second.id },
+        projection: { id: secondProjection.id },
       },
     ]);
   });
 
   it('keeps only the captures and projection that the save references', async () => {
-    const overrides = { id: sessionId, projectionId: first.id };
+    const overrides = { id: sessionId, projectionId: firstProjection.id };
 
     const session = await createSavedSession(account, patient.id, overrides);
 
-    expect(await getStoredIds('projections', sessionId)).toEqual([first.id]);
+    expect(await getStoredIds('projections', sessionId)).toEqual([firstProjection.id]);
     expect(await getStoredIds('captures', sessionId)).toEqual([session.captures[0].id]);
   });
 });

@@ -19,10 +19,10 @@ export async function listenForTest(server: Server) {
   return { port: (server.address() as AddressInfo).port, sockets };
 }
 
-interface Heard extends Pick<IncomingMessage, 'method' | 'url' | 'headers'> {
+interface RecordedRequest extends Pick<IncomingMessage, 'method' | 'url' | 'headers'> {
   body: Buffer;
 }
-export type Answer = (response: ServerResponse, request: Heard) => unknown;
+export type Answer = (response: ServerResponse, request: RecordedRequest) => unknown;
 
 export const answer =
   (status: number, type: string, body: string | Buffer): Answer =>
@@ -39,7 +39,7 @@ export const redirect =
 
 /** A web server that keeps every request it gets. With no certificate it speaks cleartext. */
 export async function startEndpoint(tls: SecureContextOptions | null, reply = json(200, {})) {
-  const heard: Heard[] = [];
+  const heard: RecordedRequest[] = [];
   const server = tls ? httpsServer(tls) : httpServer();
   server.on('request', (request, response) => {
     const { method, url, headers } = request;

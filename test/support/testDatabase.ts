@@ -28,7 +28,7 @@ export async function listMediaFiles({ mediaFolder }: ServerStorage) {
   return files.map(file => file.name).sort();
 }
 
-/** Waits until the media directory holds exactly the files that database rows reference. */
+/** Waits until the media directory contains exactly the files that database rows reference. */
 export function expectNoOrphanedFiles(storage: ServerStorage) {
   return waitUntil(async () => {
     const { rows } = await storage.db.raw<{ rows: { key: string }[] }>(`

@@ -105,7 +105,7 @@ it.each([
   ['TRUSTED_PROXIES', '0.0.0.0/0'],
   ['PORT', '70000'],
   ['LOG_LEVEL', 'loud'],
-])('refuses %s=%s in one line that quotes no secret', (name, value) => {
+])('rejects %s=%s with a one-line message that contains no secret', (name, value) => {
   const readInvalidSettings = () => readSettings({ ...REQUIRED, [name]: value });
 
   expect(readInvalidSettings).toThrow(new RegExp(`^${name} must [^\\n]+$`));

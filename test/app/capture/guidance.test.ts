@@ -66,6 +66,7 @@ describe('the preparation sheet on first use', () => {
   });
 
   it('does not open automatically a second time', async () => {
+expect(screen.getByText('Before the photos')).toBeOnTheScreen();
     await pressButton('Start');
     screen.unmount();
     await fixture.renderScreen();

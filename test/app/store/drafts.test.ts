@@ -150,10 +150,14 @@ describe('save', () => {
     expect(getServerSession(app, sessionId)).toMatchObject({ status: 'saved', projection: null });
   });
 
-  it('replaces the draft with the saved session and keeps the local photos', async () => {
-    const expectedPaths = getFilePaths(app);
-    await setOnline(app, true);
-    expect(getHistory(app, patientId)).toMatchObject([{ id: sessionId, place: 'saved' }]);
-    expect(getFilePaths(app)).toEqual(expectedPaths);
-  });
+  it('replaces the draft with the saved session', async () => {
+await setOnline(app, true);
+expect(getHistory(app, patientId)).toMatchObject([{ id: sessionId, place: 'saved' }]);
+});
+
+it('keeps the local photos after the upload', async () => {
+const expectedPaths = getFilePaths(app);
+await setOnline(app, true);
+expect(getFilePaths(app)).toEqual(expectedPaths);
+});
 });

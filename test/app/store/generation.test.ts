@@ -135,15 +135,21 @@ describe('a projection', () => {
     projectionId = getDraft().projection!.id;
   });
 
-  it.each([
-    ['the selections change', () => app.toggleChoice(sessionId, CHIN_FILLER)],
+  describe.each([
+['the selections change', () => app.toggleChoice(sessionId, CHIN_FILLER)],
     ['the frontal photo is retaken', () => app.captureShot(sessionId, 'frontal')],
-  ])('is neither shown nor saved after %s', async (_edit, editDraft) => {
-    await editDraft();
-    expect(getDraft()).toMatchObject({ status: 'zoned', projection: null });
-    await app.saveSession(sessionId);
-    expect(getServerSession(app, sessionId)).toMatchObject({ status: 'saved', projection: null });
-  });
+  ])('after %s', (_edit, editDraft) => {
+beforeEach(() => editDraft());
+
+it('is not shown', () => {
+expect(getDraft()).toMatchObject({ status: 'zoned', projection: null });
+});
+
+it('is not saved', async () => {
+await app.saveSession(sessionId);
+expect(getServerSession(app, sessionId)).toMatchObject({ status: 'saved', projection: null });
+});
+});
 
   it('is kept when another angle is retaken', async () => {
     await app.captureShot(sessionId, 'left34');

@@ -78,18 +78,27 @@ describe('full storage', () => {
     expect(dumpStorage(app)).not.toContain(draftId);
   });
 
-  it('applies a remote withdrawal, and persists it with the next successful write', async () => {
-    const secondDevice = await launchSecondDevice(app);
-    await secondDevice.updatePatient(patientId, { imageConsentAt: null });
-    await app.runThunk(syncNow());
-    expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
+  describe('with a consent withdrawal from another device', () => {
+beforeEach(async () => {
+const secondDevice = await launchSecondDevice(app);
+await secondDevice.updatePatient(patientId, { imageConsentAt: null });
+await app.runThunk(syncNow());
+});
 
-    app.services.storage.isFull = false;
-    await setOnline(app, false);
-    await app.createPatient();
-    app = await restartApp(app);
-    expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
-  });
+it('applies the withdrawal in memory', () => {
+expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
+});
+
+it('persists the withdrawal with the next successful write', async () => {
+app.services.storage.isFull = false;
+await setOnline(app, false);
+await app.createPatient();
+
+app = await restartApp(app);
+
+expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
+});
+});
 });
 
 describe('a corrupt record', () => {
@@ -112,13 +121,20 @@ describe('a corrupt record', () => {
     expect(app.getSession(sessionId)).toEqual(expectedSession);
   });
 
-  it('of a draft is reported once and does not affect other drafts', async () => {
-    const intactDraftId = await app.createDraft(patientId);
-    truncateValue(findKey(draftId));
-    app = await restartApp(await restartApp(app));
-    expect(getNotices(app)).toMatchObject([{ change: 'unreadable', patientName: 'Ana Souza' }]);
-    expect(getHistory(app, patientId)).toMatchObject([{ id: intactDraftId }]);
-  });
+  it('of a draft is reported once across restarts', async () => {
+truncateValue(findKey(draftId));
+app = await restartApp(app);
+app = await restartApp(app);
+expect(getNotices(app)).toMatchObject([{ change: 'unreadable', patientName: 'Ana Souza' }]);
+});
+
+it('of a draft does not affect other drafts', async () => {
+const intactDraftId = await app.createDraft(patientId);
+truncateValue(findKey(draftId));
+app = await restartApp(app);
+app = await restartApp(app);
+expect(getHistory(app, patientId)).toMatchObject([{ id: intactDraftId }]);
+});
 
   it("of a queued change does not block the patient's later changes", async () => {
     await setOnline(app, false);

@@ -15,7 +15,7 @@ function listImagePaths({ captures, projection }: SessionView) {
   return [...captureImages, projection!.image, projection!.comparison].map(image => image.file);
 }
 
-// The fixture is what installed apps hold. Never edit it: add a fixture for each new version.
+// The fixture is the storage of installed apps. Never edit it: add a fixture for each new version.
 describe('a device with format version 1', () => {
   let app: TestApp;
   let sessions: SessionView[];

@@ -42,7 +42,7 @@ describe('two devices', () => {
     expect(getHistory(secondDevice, patientId)).toEqual([app.getSession(sessionId)]);
   });
 
-  it('hold the same photo after a download', async () => {
+  it('store the same photo after a download', async () => {
     const { id, photo } = secondDevice.getSession(sessionId)!.captures.left34!;
     await secondDevice.runThunk(fetchPicture(photo));
     expect(String(secondDevice.services.files.contents.get(photo.file))).toBe(id);

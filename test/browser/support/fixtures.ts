@@ -34,7 +34,8 @@ export function collectConsoleErrors(context: BrowserContext) {
 /** Each worker has its own server and database. A console error or warning fails the test. */
 export const test = base.extend<Fixtures, { stack: Stack }>({
   stack: [
-    async ({ playwright: _ }, provideFixture) => {
+    // Playwright requires a destructuring pattern here, and ESLint rejects an empty one.
+async ({ playwright: _ }, provideFixture) => {
       const stack = await startStaticPreview('development');
       await provideFixture(stack);
       await stack.close();

@@ -40,12 +40,12 @@ export function getMeanDifference(
 
 /** The offset of up to 2 pixels per axis at which `second` best matches `first` in `region`. */
 export function findAlignmentOffset(first: GrayscaleImage, second: GrayscaleImage, region: Box) {
-  let best = { offset: { x: NaN, y: NaN }, difference: Infinity };
+  let bestMatch = { offset: { x: NaN, y: NaN }, difference: Infinity };
   for (let y = -2; y <= 2; y += 1) {
     for (let x = -2; x <= 2; x += 1) {
       const difference = getMeanDifference(first, second, region, { x, y });
-      if (difference < best.difference) best = { offset: { x, y }, difference };
+      if (difference < bestMatch.difference) bestMatch = { offset: { x, y }, difference };
     }
   }
-  return best.offset;
+  return bestMatch.offset;
 }

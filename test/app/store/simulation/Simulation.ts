@@ -73,7 +73,7 @@ export class Simulation {
     const { database } = this.services.server;
     const { refreshToken } = (await this.services.tokens.read())!;
     database.tokens = database.tokens.filter(row => row.refreshToken !== refreshToken);
-    // Reconnecting starts a sync, which meets the revoked token.
+    // Reconnecting starts a sync, which fails with the revoked token.
     this.services.setOnline(false);
     this.services.setOnline(true);
     await this.advanceUntil(() => this.app.store.getState().account.status === 'signedOut');

@@ -46,17 +46,17 @@ function pickItem<Item>(items: readonly Item[], randomValue: number): Item {
 
 /** Creates an action on a random patient. It does nothing when the model has no patient. */
 function createPatientAction(
-  run: (patient: ModelPatient, context: StepContext) => Promise<unknown>,
+  runAction: (patient: ModelPatient, context: StepContext) => Promise<unknown>,
 ): Action {
   return async context => {
     const patient = pickItem(context.model.patients, context.randomValue);
-    if (patient) await context.simulation.advanceUntilSettled(run(patient, context));
+    if (patient) await context.simulation.advanceUntilSettled(runAction(patient, context));
   };
 }
 
 /** Creates an action on a random draft whose patient has consent, if there is one. */
 function createDraftAction(
-  run: (draft: ModelSession, context: StepContext) => Promise<unknown>,
+  runAction: (draft: ModelSession, context: StepContext) => Promise<unknown>,
 ): Action {
   return async context => {
     const drafts = context.model.patients
@@ -64,7 +64,7 @@ function createDraftAction(
       .flatMap(patient => patient.sessions)
       .filter(session => session.state === 'draft');
     const draft = pickItem(drafts, context.randomValue);
-    if (draft) await context.simulation.advanceUntilSettled(run(draft, context));
+    if (draft) await context.simulation.advanceUntilSettled(runAction(draft, context));
   };
 }
 
