@@ -42,8 +42,11 @@ it.each([
   ['the role does not exist', '28000', 'createuser --createdb marina'],
   ['the password is wrong', '28P01', 'set DATABASE_URL with a user and password'],
   ['the role lacks a privilege', '42501', 'ALTER ROLE "marina" CREATEDB;'],
-])('rejects with the required command or setting when %s', async (_description, sqlState, expectedAdvice) => {
-  const url = await startFailingServer(sqlState);
+])(
+  'rejects with the required command or setting when %s',
+  async (_description, sqlState, expectedAdvice) => {
+    const url = await startFailingServer(sqlState);
 
-  await expect(ensureDatabase(url)).rejects.toThrow(expectedAdvice);
-});
+    await expect(ensureDatabase(url)).rejects.toThrow(expectedAdvice);
+  },
+);

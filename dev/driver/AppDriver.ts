@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Browser, Locator, Page } from '@playwright/test';
 import type { Credentials, Language } from '@semblante/domain';
 import type { TFunction } from 'i18next';
 import { createI18n } from '../../src/config/i18n';
@@ -65,4 +65,14 @@ export class AppDriver {
   setNetworkEnabled(enabled: boolean): Promise<void> {
     return this.runInDevPanel(panel => panel.getByLabel('Network').setChecked(enabled));
   }
+}
+
+/** Opens a blank phone-sized page in a new context, which closes with the page. */
+export async function openAppPage(browser: Browser, origin: string): Promise<AppDriver> {
+  const page = await browser.newPage({
+    ...PHONE_CONTEXT_OPTIONS,
+    baseURL: origin,
+    locale: 'en-US',
+  });
+  return new AppDriver(page);
 }

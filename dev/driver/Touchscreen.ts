@@ -3,6 +3,14 @@ import { between, type Point } from '@semblante/domain';
 
 type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd';
 
+/** Two touches on a horizontal line, each `radius` from `center`. */
+export function createTouchPair(center: Point, radius: number): [Point, Point] {
+  return [
+    { x: center.x - radius, y: center.y },
+    { x: center.x + radius, y: center.y },
+  ];
+}
+
 /** Multi-touch input through CDP, so that Chromium's scrolling and gesture detection apply. */
 export class Touchscreen {
   private readonly session: CDPSession;

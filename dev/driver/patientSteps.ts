@@ -1,5 +1,8 @@
 import type { Locator } from '@playwright/test';
+import type { SeededAccount } from '../sampleAccount/seedAccount';
 import type { AppDriver } from './AppDriver';
+
+export const TEST_PATIENT_NAME = 'Ana Souza';
 
 export function getPatientRows(app: AppDriver): Locator {
   return app.page.getByTestId('patient-row');
@@ -11,6 +14,13 @@ export function getSessionRows(app: AppDriver): Locator {
 
 export async function toggleImageConsent(app: AppDriver): Promise<void> {
   await app.page.getByRole('checkbox', { name: app.t('patients.consent.box') }).click();
+}
+
+/** Creates `TEST_PATIENT_NAME` through the API, signs in and ends on Patient detail. */
+export async function openTestPatient(app: AppDriver, account: SeededAccount): Promise<void> {
+  await account.createPatient({ name: TEST_PATIENT_NAME });
+  await app.signIn(account);
+  await app.openPatient(TEST_PATIENT_NAME);
 }
 
 /** From Patients, creates a patient with image consent and ends on Patient detail. */

@@ -1,31 +1,36 @@
 import type { Locator } from '@playwright/test';
 import type { SeededAccount } from '../sampleAccount/seedAccount';
 import type { AppDriver } from './AppDriver';
+import { getSessionRows, TEST_PATIENT_NAME } from './patientSteps';
 import { seedCapturedDraft } from './seedDraft';
 import { selectProcedure } from './zoneSteps';
-
-export const DRAFT_PATIENT_NAME = 'Ana Souza';
 
 /** The topmost slider: in presentation mode, the modal renders a second one over the screen's. */
 export function getComparisonSlider(app: AppDriver): Locator {
   return app.page.getByRole('slider', { name: app.t('compare.slider') }).last();
 }
 
-/** From Patients to the newest session of `DRAFT_PATIENT_NAME`. */
+/** From Patients to the newest session of `TEST_PATIENT_NAME`. */
 export async function openLatestSession(app: AppDriver): Promise<void> {
-  await app.openPatient(DRAFT_PATIENT_NAME);
-  await app.page.getByTestId('session-row').getByRole('button').first().click();
+  await app.openPatient(TEST_PATIENT_NAME);
+  await getSessionRows(app).getByRole('button').first().click();
 }
 
-/** Signs in and opens Zones on a seeded draft with a lip filler selected. Returns the session id. */
+/** Signs in and opens Zones on a seeded five-angle draft. Returns the session id. */
+export async function openCapturedDraft(app: AppDriver, account: SeededAccount): Promise<string> {
+  const patientId = await account.createPatient({ name: TEST_PATIENT_NAME });
+  await app.signIn(account);
+  const sessionId = await seedCapturedDraft(app, patientId);
+  await openLatestSession(app);
+  return sessionId;
+}
+
+/** `openCapturedDraft`, with a lip filler selected. */
 export async function openDraftWithSelection(
   app: AppDriver,
   account: SeededAccount,
 ): Promise<string> {
-  const patientId = await account.createPatient({ name: DRAFT_PATIENT_NAME });
-  await app.signIn(account);
-  const sessionId = await seedCapturedDraft(app, patientId);
-  await openLatestSession(app);
+  const sessionId = await openCapturedDraft(app, account);
   await selectProcedure(app, 'lips', 'lipFiller');
   return sessionId;
 }
@@ -46,5 +51,5 @@ export async function saveAndReviewSession(app: AppDriver): Promise<void> {
 export async function saveSession(app: AppDriver): Promise<void> {
   await saveAndReviewSession(app);
   await app.getButton(app.t('common.back')).click();
-  await app.page.getByTestId('session-row').first().waitFor();
+  await getSessionRows(app).first().waitFor();
 }

@@ -94,7 +94,8 @@ async function addZone(
       const displacementWeight = reach[cell] * falloff[cell];
       const under = cell < drop ? 0 : highlight[cell - drop] * (1 - highlight[cell]);
       fields.moveX.values[cell] += displacementWeight * moveX;
-      fields.moveY.values[cell] += displacementWeight * (moveY + (swelling ? swell * swelling[cell] : 0));
+      fields.moveY.values[cell] +=
+        displacementWeight * (moveY + (swelling ? swell * swelling[cell] : 0));
       fields.fine.values[cell] += (1 - fields.fine.values[cell]) * fine * lines[cell];
       fields.folds.values[cell] += (1 - fields.folds.values[cell]) * folds * lines[cell];
       fields.light.values[cell] += reach[cell] * (light * highlight[cell] - shade * under);

@@ -7,10 +7,10 @@ import {
   getStepLabel,
   startCapture,
 } from '../../dev/driver/captureSteps';
+import { openTestPatient, TEST_PATIENT_NAME } from '../../dev/driver/patientSteps';
 import { getZonePath, selectProcedure } from '../../dev/driver/zoneSteps';
 import { expect, test } from './support/fixtures';
 
-const PATIENT_NAME = 'Ana Souza';
 /** Enough for a route with two UUIDs, and too short to carry an image. */
 const MAX_URL_LENGTH = 150;
 
@@ -26,9 +26,7 @@ function canCarryImage(request: Request, apiOrigin: string) {
 }
 
 test.beforeEach(async ({ app, account }) => {
-  await account.createPatient({ name: PATIENT_NAME });
-  await app.signIn(account);
-  await app.openPatient(PATIENT_NAME);
+  await openTestPatient(app, account);
 });
 
 test('acceptance 3: Camera permission denied', async ({ app }) => {
@@ -93,7 +91,7 @@ test('resumes a draft at its next angle after a restart', async ({ app, page }) 
 
   await page.reload();
   await app.runInDevPanel(panel => panel.getByLabel('Turns by herself').uncheck());
-  await app.openPatient(PATIENT_NAME);
+  await app.openPatient(TEST_PATIENT_NAME);
   await app.getText('Draft').click();
 
   await expect(getStepLabel(app, 'left34')).toBeVisible();

@@ -34,9 +34,9 @@ test('a queued patient survives a restart and syncs on reconnect', async ({
 
   await expect(app.getText('1 change waiting')).toBeHidden();
   await expect(async () => {
-const response = await account.http.get('/patients', { params: { q: 'ana' } });
-expect(response.data.items).toMatchObject([{ name: 'Ana Souza' }]);
-}).toPass();
+    const response = await account.http.get('/patients', { params: { q: 'ana' } });
+    expect(response.data.items).toMatchObject([{ name: 'Ana Souza' }]);
+  }).toPass();
 });
 
 test('the sign-out confirmation counts the unsynced changes', async ({ app }) => {

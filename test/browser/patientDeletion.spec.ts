@@ -1,16 +1,16 @@
-import { deleteOpenPatient, getSessionRows } from '../../dev/driver/patientSteps';
 import {
-  DRAFT_PATIENT_NAME,
-  openLatestSession,
-  saveSession,
-} from '../../dev/driver/projectionSteps';
+  deleteOpenPatient,
+  getSessionRows,
+  TEST_PATIENT_NAME,
+} from '../../dev/driver/patientSteps';
+import { openLatestSession, saveSession } from '../../dev/driver/projectionSteps';
 import { seedCapturedDraft } from '../../dev/driver/seedDraft';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 12: Patient deletion', async ({ app, account }) => {
   const getResponseStatus = async (url: string) =>
     (await account.http.get(url, { validateStatus: null })).status;
-  const patientId = await account.createPatient({ name: DRAFT_PATIENT_NAME });
+  const patientId = await account.createPatient({ name: TEST_PATIENT_NAME });
   await app.signIn(account);
   const sessionIds = [];
   for (let index = 0; index < 2; index += 1) {

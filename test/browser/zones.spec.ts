@@ -1,14 +1,12 @@
 import { ZONE_CODES, type Session } from '@semblante/domain';
 import type { AppDriver } from '../../dev/driver/AppDriver';
 import { captureAllAngles } from '../../dev/driver/captureSteps';
-import { getSessionRows } from '../../dev/driver/patientSteps';
-import { seedCapturedDraft } from '../../dev/driver/seedDraft';
+import { openTestPatient } from '../../dev/driver/patientSteps';
+import { openCapturedDraft } from '../../dev/driver/projectionSteps';
 import { Touchscreen } from '../../dev/driver/Touchscreen';
 import { getZonePath, selectProcedure, tapZone } from '../../dev/driver/zoneSteps';
 import { zoneStyles } from '../../src/config/zones';
 import { expect, test } from './support/fixtures';
-
-const PATIENT_NAME = 'Ana Souza';
 
 async function dragRotateView(app: AppDriver, deltaX: number) {
   const bounds = (await app.page.getByTestId('rotate-view').boundingBox())!;
@@ -37,9 +35,7 @@ async function getTintedZoneCodes(app: AppDriver) {
 }
 
 test('acceptance 5: Five-angle capture', async ({ app, account, page }) => {
-  await account.createPatient({ name: PATIENT_NAME });
-  await app.signIn(account);
-  await app.openPatient(PATIENT_NAME);
+  await openTestPatient(app, account);
 
   await captureAllAngles(app);
 
@@ -59,11 +55,7 @@ test.describe('with a captured draft', () => {
   let sessionId: string;
 
   test.beforeEach(async ({ app, account }) => {
-    const patientId = await account.createPatient({ name: PATIENT_NAME });
-    await app.signIn(account);
-    sessionId = await seedCapturedDraft(app, patientId);
-    await app.openPatient(PATIENT_NAME);
-    await getSessionRows(app).click();
+    sessionId = await openCapturedDraft(app, account);
   });
 
   test('acceptance 6: Paired selection', async ({ app, account }) => {

@@ -29,14 +29,14 @@ export function definePatientTests(backend: Backend) {
   }
 
   it('normalizes the whitespace of a name', async () => {
-const { id } = await createTestPatient(api, { name: '  maria  da conceição ' });
-expect((await api.getPatient(id)).name).toBe('maria da conceição');
-});
+    const { id } = await createTestPatient(api, { name: '  maria  da conceição ' });
+    expect((await api.getPatient(id)).name).toBe('maria da conceição');
+  });
 
-it('defaults omitted fields to null', async () => {
-expect(await api.getPatient(patient.id)).toEqual({
-id: patient.id,
-name: 'Ana Souza',
+  it('defaults omitted fields to null', async () => {
+    expect(await api.getPatient(patient.id)).toEqual({
+      id: patient.id,
+      name: 'Ana Souza',
       birthDate: null,
       sex: null,
       phone: null,

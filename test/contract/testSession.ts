@@ -7,7 +7,6 @@ import { createTestClient, createTestPatient } from './testClient';
 
 export const PHOTO_PATH = 'photo.jpg';
 
-
 /** A new account and patient, with the requests for one two-angle session that is not yet sent. */
 export async function createTestSession(backend: Backend) {
   backend.files.contents.set(PHOTO_PATH, await testPhoto);

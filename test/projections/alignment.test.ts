@@ -153,7 +153,7 @@ describe('when the model shifts, zooms and tints the whole image', () => {
     const eye = SAMPLE_FACE.contours.leftEye.map(vertex => toPixels(vertex, photo));
     const isInsideEye = (pixel: Point) => distanceToPolygon(eye, getPixelCenter(pixel)) === 0;
     expect(merged.data.equals(photo.data)).toBe(false);
-expect(listChangedPixels(photo, merged).filter(isInsideEye)).toEqual([]);
+    expect(listChangedPixels(photo, merged).filter(isInsideEye)).toEqual([]);
   });
 
   describe('and the photo has no contours', () => {

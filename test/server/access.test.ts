@@ -152,7 +152,8 @@ describe("with another practitioner's token", () => {
 
   describe('and their own patient and session', () => {
     let save: SessionSaveBody;
-    const postSession = (overrides: object) => otherAccount.post('/sessions', { ...save, ...overrides });
+    const postSession = (overrides: object) =>
+      otherAccount.post('/sessions', { ...save, ...overrides });
 
     beforeEach(async () => {
       save = await startSessionSave(otherAccount, (await createPatient(otherAccount)).id);
@@ -162,7 +163,10 @@ describe("with another practitioner's token", () => {
       ["saving under the owner's session id", () => postSession({ id: session.id })],
       ["saving the owner's capture", () => postSession({ captureIds: [capture.id] })],
       ["saving the owner's projection", () => postSession({ projectionId: projection.id })],
-      ["uploading under the owner's capture id", () => uploadCapture(otherAccount, save.id, capture.id)],
+      [
+        "uploading under the owner's capture id",
+        () => uploadCapture(otherAccount, save.id, capture.id),
+      ],
       [
         "generating in the owner's session",
         () => requestProjection(otherAccount, session.id, save.patientId),

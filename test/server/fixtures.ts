@@ -11,8 +11,6 @@ import {
 } from '../support/testServer';
 import { waitUntil } from '../support/waitUntil';
 
-
-
 export const CONSENTED_AT = '2026-03-01T12:00:00.000Z';
 export const SELECTION = { zoneCode: 'chin', procedureCode: 'chinFiller', polygon: null };
 

@@ -11,7 +11,16 @@ import {
   setUpTestStack,
   type TestAccount,
 } from '../support/testServer';
-import { buildPatient, buildRegistration, buildSessionSave, createPatient, replaceDeclaredSize, SELECTION, startSessionSave, testPhoto } from './fixtures';
+import {
+  buildPatient,
+  buildRegistration,
+  buildSessionSave,
+  createPatient,
+  replaceDeclaredSize,
+  SELECTION,
+  startSessionSave,
+  testPhoto,
+} from './fixtures';
 
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;

@@ -43,10 +43,16 @@ describe.each([
     [
       'a save',
       () =>
-        account.post('/sessions', buildSessionSave(consultation.patient.id, { id: consultation.session.id })),
+        account.post(
+          '/sessions',
+          buildSessionSave(consultation.patient.id, { id: consultation.session.id }),
+        ),
     ],
     ['an upload', () => uploadCapture(account, consultation.session.id, consultation.capture.id)],
-    ['a projection', () => requestProjection(account, consultation.session.id, consultation.patient.id)],
+    [
+      'a projection',
+      () => requestProjection(account, consultation.session.id, consultation.patient.id),
+    ],
   ])('returns 410 to %s', async (_write, sendRequest) => {
     expect((await sendRequest()).outcome).toBe('410 gone');
   });

@@ -21,4 +21,3 @@ export function setUpMockModel() {
 
   return { name: 'mock-model', generative: true, edit, pauseEdits };
 }
-

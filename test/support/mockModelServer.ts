@@ -10,23 +10,26 @@ interface MockModelServer {
   close(): void;
 }
 
+/** Returns the PNG part of a multipart body: from its signature to the next boundary. */
 async function readInputImage(request: IncomingMessage): Promise<Buffer> {
-  const headers = { 'Content-Type': String(request.headers['content-type']) };
-  const body = new Uint8Array(await buffer(request));
-  const form = await new Response(body, { headers }).formData();
-  const image = form.get('image') as Blob;
-  return Buffer.from(await image.arrayBuffer());
+  const body = await buffer(request);
+  const boundary = body.toString('latin1', 0, body.indexOf('\r\n'));
+  const startIndex = body.indexOf('\x89PNG', 0, 'latin1');
+  return body.subarray(startIndex, body.indexOf(`\r\n${boundary}`, startIndex));
 }
 
-/** Serves `/v1/images/edits` over TLS on a loopback port, responding with `editImage(input)`. */
+export function encodeModelResponse(image: Buffer): Buffer {
+  return Buffer.from(JSON.stringify({ data: [{ b64_json: image.toString('base64') }] }));
+}
+
+/** Serves `/v1/images/edits` over TLS on a loopback port. */
 export async function startMockModelServer(
   { cert, key }: KeyPair,
-  editImage: (input: Buffer) => Promise<Buffer>,
+  createResponseBody: (inputImage: Buffer) => Buffer | Promise<Buffer>,
 ): Promise<MockModelServer> {
   const server = createServer({ cert, key }, async (request, response) => {
-    const output = await editImage(await readInputImage(request));
-    response.setHeader('Content-Type', 'application/json');
-    response.end(JSON.stringify({ data: [{ b64_json: output.toString('base64') }] }));
+    const body = await createResponseBody(await readInputImage(request));
+    response.setHeader('Content-Type', 'application/json').end(body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 

@@ -5,4 +5,3 @@ export function createUniformArbitrary(min: number, max: number) {
   const stepCount = 10_000;
   return fc.integer({ min: 0, max: stepCount }).map(step => min + ((max - min) * step) / stepCount);
 }
-

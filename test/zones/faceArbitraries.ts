@@ -32,8 +32,6 @@ export const DEFAULT_POSE: Pose = {
   rollDeg: 0,
 };
 
-
-
 export function mapContours(
   contours: FaceContours,
   transformPoint: (point: Point, contourName: string) => Point,

@@ -15,7 +15,16 @@ import {
 } from '@semblante/domain';
 import fc from 'fast-check';
 import { createUniformArbitrary } from '../support/uniformArbitrary';
-import { DEFAULT_POSE, faceArbitrary, mapContours, poseArbitrary, projectFace, projectPoint, PROPERTY_OPTIONS, SAMPLE_FACE } from './faceArbitraries';
+import {
+  DEFAULT_POSE,
+  faceArbitrary,
+  mapContours,
+  poseArbitrary,
+  projectFace,
+  projectPoint,
+  PROPERTY_OPTIONS,
+  SAMPLE_FACE,
+} from './faceArbitraries';
 
 function computePolygons(face: FaceContours, pose = DEFAULT_POSE) {
   return zonePolygons(projectFace(face, pose), pose.imageSize);

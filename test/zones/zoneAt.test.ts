@@ -17,7 +17,10 @@ function getPointBelowSubmental(offset: number, displaySize: Size) {
 
 describe('zoneAt', () => {
   it('returns the zone that contains the point', () => {
-    const pointArbitrary = fc.record({ x: createUniformArbitrary(0.25, 0.75), y: createUniformArbitrary(0.25, 0.75) });
+    const pointArbitrary = fc.record({
+      x: createUniformArbitrary(0.25, 0.75),
+      y: createUniformArbitrary(0.25, 0.75),
+    });
     const property = fc.property(pointArbitrary, point => {
       const expectedCode = ZONE_CODES.find(code => containsPoint(polygons[code], point));
       fc.pre(expectedCode !== undefined);

@@ -4,7 +4,12 @@ import type { CameraFault } from '../../../src/services/camera/Camera';
 import { createDeferred } from '../../support/deferred';
 import { createFace } from '../../support/GuideSimulator';
 import { actAndFlush, pressButton } from '../../support/renderWithServices';
-import { createCaptureFixture, getAnnouncements, setAppState, type CaptureFixture } from './renderCaptureScreen';
+import {
+  createCaptureFixture,
+  getAnnouncements,
+  setAppState,
+  type CaptureFixture,
+} from './renderCaptureScreen';
 
 let fixture: CaptureFixture;
 beforeEach(async () => {
@@ -53,11 +58,11 @@ describe('without the camera permission', () => {
 });
 
 describe('the camera lifecycle', () => {
-let navigation: Awaited<ReturnType<CaptureFixture['renderScreen']>>;
+  let navigation: Awaited<ReturnType<CaptureFixture['renderScreen']>>;
 
-beforeEach(async () => {
-navigation = await fixture.renderScreen();
-});
+  beforeEach(async () => {
+    navigation = await fixture.renderScreen();
+  });
 
   it('stops the camera while the app is in the background', async () => {
     await setAppState('background');

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { setPreference } from '../../../src/store/settings/thunks';
 import { createFace } from '../../support/GuideSimulator';
 import { pressButton, pressControl } from '../../support/renderWithServices';
-import { advanceTime, createCaptureFixture, getAnnouncements, renderCaptureScreen, type CaptureFixture } from './renderCaptureScreen';
+import {
+  advanceTime,
+  createCaptureFixture,
+  getAnnouncements,
+  renderCaptureScreen,
+  type CaptureFixture,
+} from './renderCaptureScreen';
 
 const FRONTAL_FACE = createFace('frontal');
 
@@ -66,7 +72,7 @@ describe('the preparation sheet on first use', () => {
   });
 
   it('does not open automatically a second time', async () => {
-expect(screen.getByText('Before the photos')).toBeOnTheScreen();
+    expect(screen.getByText('Before the photos')).toBeOnTheScreen();
     await pressButton('Start');
     screen.unmount();
     await fixture.renderScreen();

@@ -12,8 +12,6 @@ import { createMockCamera } from './createMockCamera';
 
 const READING_INTERVAL_MS = 250;
 
-
-
 beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
@@ -29,7 +27,6 @@ export async function createCaptureFixture(capturedAngles: readonly Angle[] = []
   const patientId = await app.createPatient();
   const sessionId = await app.createDraft(patientId, { angles: capturedAngles });
   await app.runThunk(setPreference('preparationSeen', true));
-  
 
   function renderScreen(retakeAngle?: Angle) {
     const routes = [
@@ -39,11 +36,11 @@ export async function createCaptureFixture(capturedAngles: readonly Angle[] = []
     return renderScreenStack(
       app,
       routes,
-<>
-          <Stack.Screen name="Patients" component={EmptyScreen} />
-          <Stack.Screen name="Capture" component={CaptureScreen} />
-          <Stack.Screen name="Zones" component={EmptyScreen} />
-        </>,
+      <>
+        <Stack.Screen name="Patients" component={EmptyScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Zones" component={EmptyScreen} />
+      </>,
     );
   }
 
@@ -89,7 +86,6 @@ export async function renderCaptureScreen(capturedAngles: readonly Angle[] = [])
 export function advanceTime(durationMs: number) {
   act(() => jest.advanceTimersByTime(durationMs));
 }
-
 
 export function setAppState(state: AppStateStatus) {
   return actAndFlush(() => {

@@ -2,7 +2,11 @@ import { ANGLES } from '@semblante/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFace } from '../../support/GuideSimulator';
 import { actAndFlush, pressButton, pressControl } from '../../support/renderWithServices';
-import { createCaptureFixture, renderCaptureScreen, type CaptureFixture } from './renderCaptureScreen';
+import {
+  createCaptureFixture,
+  renderCaptureScreen,
+  type CaptureFixture,
+} from './renderCaptureScreen';
 
 const FRONTAL_FACE = createFace('frontal');
 
@@ -41,7 +45,7 @@ describe('the shutter button', () => {
 
   it('replaces Capture with Zones after the fifth photo', async () => {
     const { renderScreen, captureManually } = await createCaptureFixture(ANGLES.slice(0, 4));
-const navigation = await renderScreen();
+    const navigation = await renderScreen();
     await captureManually('rightProfile');
     expect(navigation.getRootState()?.routes).toMatchObject([
       { name: 'Patients' },

@@ -12,7 +12,15 @@ import {
 import { fitPhoto } from '../../../src/hooks/compare/fit';
 import { NO_ZOOM, placeBox } from '../../../src/hooks/compare/zoom';
 import { createUniformArbitrary } from '../../support/uniformArbitrary';
-import { containerSizeArbitrary, fractionArbitrary, photoArbitrary, zoomArbitrary, assertProperty, containsBox, EPSILON } from './arbitraries';
+import {
+  containerSizeArbitrary,
+  fractionArbitrary,
+  photoArbitrary,
+  zoomArbitrary,
+  assertProperty,
+  containsBox,
+  EPSILON,
+} from './arbitraries';
 
 const HANDLE_RADIUS = 24;
 const BACK_SWIPE_WIDTH = 20;
@@ -32,10 +40,17 @@ test('the handle never overlaps the back-swipe area at either edge', () => {
 test('touching the handle off-center does not move the divider', () => {
   const innerDividerArbitrary = createUniformArbitrary(0.25, 0.75);
   assertProperty(
-    fc.property(innerDividerArbitrary, widthArbitrary, handleOffsetArbitrary, (divider, width, handleOffset) => {
-      const touchX = divider * width + handleOffset;
-      expect(dividerUnder(touchX, gripOffset(touchX, divider, width), width)).toBeCloseTo(divider);
-    }),
+    fc.property(
+      innerDividerArbitrary,
+      widthArbitrary,
+      handleOffsetArbitrary,
+      (divider, width, handleOffset) => {
+        const touchX = divider * width + handleOffset;
+        expect(dividerUnder(touchX, gripOffset(touchX, divider, width), width)).toBeCloseTo(
+          divider,
+        );
+      },
+    ),
   );
 });
 
@@ -90,13 +105,18 @@ test('the simulation label is required whenever the after side lacks the complet
     divider: createUniformArbitrary(0, 0.999),
   });
   assertProperty(
-    fc.property(photoArbitrary, containerSizeArbitrary, viewArbitrary, (photo, containerSize, { zoom, divider }) => {
-      const fit = fitPhoto(photo, containerSize);
-      const { width, height } = fit.viewport;
-      const afterSide = { x: divider * width, y: 0, width: (1 - divider) * width, height };
-      const watermark = placeBox(fit, zoom, watermarkBox(photo));
-      fc.pre(!containsBox(afterSide, watermark));
-      expect(needsSimulationLabel(watermark, divider, fit.viewport)).toBe(true);
-    }),
+    fc.property(
+      photoArbitrary,
+      containerSizeArbitrary,
+      viewArbitrary,
+      (photo, containerSize, { zoom, divider }) => {
+        const fit = fitPhoto(photo, containerSize);
+        const { width, height } = fit.viewport;
+        const afterSide = { x: divider * width, y: 0, width: (1 - divider) * width, height };
+        const watermark = placeBox(fit, zoom, watermarkBox(photo));
+        fc.pre(!containsBox(afterSide, watermark));
+        expect(needsSimulationLabel(watermark, divider, fit.viewport)).toBe(true);
+      },
+    ),
   );
 });

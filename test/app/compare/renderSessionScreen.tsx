@@ -3,9 +3,6 @@ import { SessionReviewScreen } from '../../../src/screens/SessionReviewScreen';
 import { EmptyScreen, renderScreenStack, Stack } from '../../support/renderScreenStack';
 import type { TestApp } from '../../support/testApp';
 
-
-
-
 /** Renders the `routeName` screen in a stack, above an empty Zones screen. */
 export function renderSessionScreen(
   app: TestApp,
@@ -16,11 +13,10 @@ export function renderSessionScreen(
   return renderScreenStack(
     app,
     routes,
-<>
-        <Stack.Screen name="Zones" component={EmptyScreen} />
-        <Stack.Screen name="Projection" component={ProjectionScreen} />
-        <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
-      </>,
+    <>
+      <Stack.Screen name="Zones" component={EmptyScreen} />
+      <Stack.Screen name="Projection" component={ProjectionScreen} />
+      <Stack.Screen name="SessionReview" component={SessionReviewScreen} />
+    </>,
   );
 }
-

@@ -19,7 +19,7 @@ describe('Projection without a result', () => {
   async function renderAfterGeneration() {
     await app.generateProjection(sessionId);
     return renderSessionScreen(app, 'Projection', sessionId);
-}
+  }
 
   test.each([
     ['generation_timeout', /more than 60 seconds/, 'Try again'],
@@ -46,7 +46,7 @@ describe('Projection without a result', () => {
 
   test('Adjust selections returns to Zones', async () => {
     app.services.server.setModelBehaviour('refuse');
-const navigation = await renderAfterGeneration();
+    const navigation = await renderAfterGeneration();
     await pressButton('Adjust selections');
     expect(navigation.getRootState()?.routes).toMatchObject([{ name: 'Zones' }]);
   });

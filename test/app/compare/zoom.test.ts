@@ -1,6 +1,7 @@
 import { toPixels, type Box, type Point } from '@semblante/domain';
 import fc from 'fast-check';
 import mapValues from 'lodash-es/mapValues';
+import { createTouchPair } from '../../../dev/driver/Touchscreen';
 import type { Fit } from '../../../src/hooks/compare/fit';
 import { doubleTapZoom, pinchedZoom, startPinch } from '../../../src/hooks/compare/touches';
 import {
@@ -11,7 +12,13 @@ import {
   type Zoom,
 } from '../../../src/hooks/compare/zoom';
 import { createUniformArbitrary } from '../../support/uniformArbitrary';
-import { fitArbitrary, normalizedPointArbitrary, zoomArbitrary, assertProperty, containsBox } from './arbitraries';
+import {
+  fitArbitrary,
+  normalizedPointArbitrary,
+  zoomArbitrary,
+  assertProperty,
+  containsBox,
+} from './arbitraries';
 
 const pinchFactorArbitrary = createUniformArbitrary(1, 6);
 
@@ -24,13 +31,6 @@ function getVisibleRegion(fit: Fit, zoom: Zoom): Box {
   const topLeft = photoPointAt(fit, zoom, { x: 0, y: 0 });
   const bottomRight = photoPointAt(fit, zoom, toPixels({ x: 1, y: 1 }, fit.viewport));
   return { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y };
-}
-
-function createTouchPair({ x, y }: Point, radius: number): [Point, Point] {
-  return [
-    { x: x - radius, y },
-    { x: x + radius, y },
-  ];
 }
 
 /** Multiplies the distance between two touches around `center` by `factor`. */
@@ -66,11 +66,17 @@ test('a pinch multiplies the scale, up to 4', () => {
 
 test('a pinch keeps the photo point between the touches fixed', () => {
   assertProperty(
-    fc.property(fitArbitrary, zoomArbitrary, normalizedPointArbitrary, pinchFactorArbitrary, (fit, zoom, point, factor) => {
-      const center = toPixels(point, fit.viewport);
-      const nextZoom = applyPinch(fit, zoom, center, factor);
-      expectCloseTo(photoPointAt(fit, nextZoom, center), photoPointAt(fit, zoom, center));
-    }),
+    fc.property(
+      fitArbitrary,
+      zoomArbitrary,
+      normalizedPointArbitrary,
+      pinchFactorArbitrary,
+      (fit, zoom, point, factor) => {
+        const center = toPixels(point, fit.viewport);
+        const nextZoom = applyPinch(fit, zoom, center, factor);
+        expectCloseTo(photoPointAt(fit, nextZoom, center), photoPointAt(fit, zoom, center));
+      },
+    ),
   );
 });
 

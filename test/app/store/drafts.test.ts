@@ -151,13 +151,13 @@ describe('save', () => {
   });
 
   it('replaces the draft with the saved session', async () => {
-await setOnline(app, true);
-expect(getHistory(app, patientId)).toMatchObject([{ id: sessionId, place: 'saved' }]);
-});
+    await setOnline(app, true);
+    expect(getHistory(app, patientId)).toMatchObject([{ id: sessionId, place: 'saved' }]);
+  });
 
-it('keeps the local photos after the upload', async () => {
-const expectedPaths = getFilePaths(app);
-await setOnline(app, true);
-expect(getFilePaths(app)).toEqual(expectedPaths);
-});
+  it('keeps the local photos after the upload', async () => {
+    const expectedPaths = getFilePaths(app);
+    await setOnline(app, true);
+    expect(getFilePaths(app)).toEqual(expectedPaths);
+  });
 });

@@ -136,20 +136,20 @@ describe('a projection', () => {
   });
 
   describe.each([
-['the selections change', () => app.toggleChoice(sessionId, CHIN_FILLER)],
+    ['the selections change', () => app.toggleChoice(sessionId, CHIN_FILLER)],
     ['the frontal photo is retaken', () => app.captureShot(sessionId, 'frontal')],
   ])('after %s', (_edit, editDraft) => {
-beforeEach(() => editDraft());
+    beforeEach(() => editDraft());
 
-it('is not shown', () => {
-expect(getDraft()).toMatchObject({ status: 'zoned', projection: null });
-});
+    it('is not shown', () => {
+      expect(getDraft()).toMatchObject({ status: 'zoned', projection: null });
+    });
 
-it('is not saved', async () => {
-await app.saveSession(sessionId);
-expect(getServerSession(app, sessionId)).toMatchObject({ status: 'saved', projection: null });
-});
-});
+    it('is not saved', async () => {
+      await app.saveSession(sessionId);
+      expect(getServerSession(app, sessionId)).toMatchObject({ status: 'saved', projection: null });
+    });
+  });
 
   it('is kept when another angle is retaken', async () => {
     await app.captureShot(sessionId, 'left34');

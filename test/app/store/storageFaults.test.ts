@@ -79,26 +79,26 @@ describe('full storage', () => {
   });
 
   describe('with a consent withdrawal from another device', () => {
-beforeEach(async () => {
-const secondDevice = await launchSecondDevice(app);
-await secondDevice.updatePatient(patientId, { imageConsentAt: null });
-await app.runThunk(syncNow());
-});
+    beforeEach(async () => {
+      const secondDevice = await launchSecondDevice(app);
+      await secondDevice.updatePatient(patientId, { imageConsentAt: null });
+      await app.runThunk(syncNow());
+    });
 
-it('applies the withdrawal in memory', () => {
-expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
-});
+    it('applies the withdrawal in memory', () => {
+      expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
+    });
 
-it('persists the withdrawal with the next successful write', async () => {
-app.services.storage.isFull = false;
-await setOnline(app, false);
-await app.createPatient();
+    it('persists the withdrawal with the next successful write', async () => {
+      app.services.storage.isFull = false;
+      await setOnline(app, false);
+      await app.createPatient();
 
-app = await restartApp(app);
+      app = await restartApp(app);
 
-expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
-});
-});
+      expect(app.getPatient(patientId)?.imageConsentAt).toBeNull();
+    });
+  });
 });
 
 describe('a corrupt record', () => {
@@ -122,19 +122,19 @@ describe('a corrupt record', () => {
   });
 
   it('of a draft is reported once across restarts', async () => {
-truncateValue(findKey(draftId));
-app = await restartApp(app);
-app = await restartApp(app);
-expect(getNotices(app)).toMatchObject([{ change: 'unreadable', patientName: 'Ana Souza' }]);
-});
+    truncateValue(findKey(draftId));
+    app = await restartApp(app);
+    app = await restartApp(app);
+    expect(getNotices(app)).toMatchObject([{ change: 'unreadable', patientName: 'Ana Souza' }]);
+  });
 
-it('of a draft does not affect other drafts', async () => {
-const intactDraftId = await app.createDraft(patientId);
-truncateValue(findKey(draftId));
-app = await restartApp(app);
-app = await restartApp(app);
-expect(getHistory(app, patientId)).toMatchObject([{ id: intactDraftId }]);
-});
+  it('of a draft does not affect other drafts', async () => {
+    const intactDraftId = await app.createDraft(patientId);
+    truncateValue(findKey(draftId));
+    app = await restartApp(app);
+    app = await restartApp(app);
+    expect(getHistory(app, patientId)).toMatchObject([{ id: intactDraftId }]);
+  });
 
   it("of a queued change does not block the patient's later changes", async () => {
     await setOnline(app, false);

@@ -1,7 +1,15 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { removeSession } from '../../../src/store/sessions/thunks';
 import { actAndFlush, pressControl } from '../../support/renderWithServices';
-import { createCapturedDraft, getZoneCodesInState, getZonePaths, renderZonesScreen, tapPhoto, tapZone, type CapturedDraft } from './renderZonesScreen';
+import {
+  createCapturedDraft,
+  getZoneCodesInState,
+  getZonePaths,
+  renderZonesScreen,
+  tapPhoto,
+  tapZone,
+  type CapturedDraft,
+} from './renderZonesScreen';
 
 let draft: CapturedDraft;
 let navigation: Awaited<ReturnType<typeof renderZonesScreen>>;

@@ -20,8 +20,6 @@ import { launchSignedInApp } from '../../support/testApp';
 
 const VIEWPORT = { width: 390, height: 640 };
 
-
-
 export async function createCapturedDraft() {
   const app = await launchSignedInApp();
   const patientId = await app.createPatient();
@@ -34,22 +32,21 @@ export type CapturedDraft = Awaited<ReturnType<typeof createCapturedDraft>>;
 /** Returns the navigation ref. The screens that Zones navigates to render nothing. */
 export async function renderZonesScreen({ app, sessionId }: CapturedDraft) {
   const routes = [{ name: 'Zones', params: { sessionId } }];
-const navigation = await renderScreenStack(
+  const navigation = await renderScreenStack(
     app,
     routes,
-<>
-        <Stack.Screen name="Zones" component={ZonesScreen}  />
-        <Stack.Screen name="Capture" component={EmptyScreen} />
-        <Stack.Screen name="PatientForm" component={EmptyScreen} />
-        <Stack.Screen name="Projection" component={EmptyScreen} />
-        <Stack.Screen name="SessionReview" component={EmptyScreen} />
-      </>,
+    <>
+      <Stack.Screen name="Zones" component={ZonesScreen} />
+      <Stack.Screen name="Capture" component={EmptyScreen} />
+      <Stack.Screen name="PatientForm" component={EmptyScreen} />
+      <Stack.Screen name="Projection" component={EmptyScreen} />
+      <Stack.Screen name="SessionReview" component={EmptyScreen} />
+    </>,
   );
   const viewport = screen.getByTestId('zones-viewport');
   await actAndFlush(() => fireEvent(viewport, 'layout', { nativeEvent: { layout: VIEWPORT } }));
   return navigation;
 }
-
 
 /** `point` is normalized to the sample patient's frontal photo. */
 export function tapPhoto(point: Point) {

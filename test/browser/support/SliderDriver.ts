@@ -2,18 +2,11 @@ import type { Locator } from '@playwright/test';
 import type { Box, Point } from '@semblante/domain';
 import type { AppDriver } from '../../../dev/driver/AppDriver';
 import { getComparisonSlider } from '../../../dev/driver/projectionSteps';
-import { Touchscreen } from '../../../dev/driver/Touchscreen';
+import { createTouchPair, Touchscreen } from '../../../dev/driver/Touchscreen';
 import { decodeGrayscale } from './grayscaleImage';
 
 const PINCH_RADIUS = 25;
 const IDLE_FRAME_COUNT = 6;
-
-function createTouchPair({ x, y }: Point, radius: number): Point[] {
-  return [
-    { x: x - radius, y },
-    { x: x + radius, y },
-  ];
-}
 
 /** Page object for the comparison slider. A `fraction` is relative to the slider's width. */
 export class SliderDriver {

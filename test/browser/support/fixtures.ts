@@ -35,7 +35,7 @@ export function collectConsoleErrors(context: BrowserContext) {
 export const test = base.extend<Fixtures, { stack: Stack }>({
   stack: [
     // Playwright requires a destructuring pattern here, and ESLint rejects an empty one.
-async ({ playwright: _ }, provideFixture) => {
+    async ({ playwright: _ }, provideFixture) => {
       const stack = await startStaticPreview('development');
       await provideFixture(stack);
       await stack.close();

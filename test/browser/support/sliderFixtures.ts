@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
 import sharp from 'sharp';
-import { AppDriver, PHONE_CONTEXT_OPTIONS } from '../../../dev/driver/AppDriver';
+import { openAppPage, type AppDriver } from '../../../dev/driver/AppDriver';
 import { generateProjection, openDraftWithSelection } from '../../../dev/driver/projectionSteps';
 import { seedAccount } from '../../../dev/sampleAccount/seedAccount';
 import frontal from '../../../dev/samplePatient/frontal.json';
@@ -54,19 +54,14 @@ interface SharedProjection {
 export const test = base.extend<{ slider: SliderDriver }, { sharedProjection: SharedProjection }>({
   sharedProjection: [
     async ({ browser, stack }, provideFixture) => {
-      const context = await browser.newContext({
-        ...PHONE_CONTEXT_OPTIONS,
-        baseURL: stack.origin,
-        locale: 'en-US',
-      });
-      const consoleErrors = collectConsoleErrors(context);
-      await context.addInitScript(installCommitCounter);
-      const app = new AppDriver(await context.newPage());
+      const app = await openAppPage(browser, stack.origin);
+      const consoleErrors = collectConsoleErrors(app.page.context());
+      await app.page.addInitScript(installCommitCounter);
       await mockAfterImage(app.page);
       await openDraftWithSelection(app, await seedAccount(stack));
       await generateProjection(app);
       await provideFixture({ app, slider: await SliderDriver.attachToApp(app), consoleErrors });
-      await context.close();
+      await app.page.close();
     },
     { scope: 'worker' },
   ],

@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 
-
 const CHANNEL_COUNT = 3;
 
 interface Distortion {

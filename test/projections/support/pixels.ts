@@ -2,7 +2,6 @@ import { boundsOf, toPixels, type Point } from '@semblante/domain';
 import sharp from 'sharp';
 import type { Raster } from '../../../server/src/pictures/raster';
 
-
 const CHANNEL_COUNT = 3;
 
 export async function decodeImage(image: Buffer): Promise<Raster> {
@@ -19,7 +18,11 @@ export function getPixel({ data, width }: Raster, { x, y }: Point) {
 export function getPixelDifference(first: Raster, second: Raster, pixel: Point) {
   const firstColor = getPixel(first, pixel);
   const secondColor = getPixel(second, pixel);
-  return Math.max(Math.abs(firstColor.red - secondColor.red), Math.abs(firstColor.green - secondColor.green), Math.abs(firstColor.blue - secondColor.blue));
+  return Math.max(
+    Math.abs(firstColor.red - secondColor.red),
+    Math.abs(firstColor.green - secondColor.green),
+    Math.abs(firstColor.blue - secondColor.blue),
+  );
 }
 
 export function getMeanDifference(first: Raster, second: Raster, pixels: Point[]) {

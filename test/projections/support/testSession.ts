@@ -3,8 +3,6 @@ import { createPatient, testPhoto } from '../../server/fixtures';
 import { createSelections, SAMPLE_FACE } from '../../support/samplePatient';
 import { createPhotoForm, type HttpClient } from '../../support/testServer';
 
-
-
 /** Creates a patient with image consent and returns a client for one new session of that patient. */
 export async function createTestSession(client: HttpClient, patientFields = {}) {
   const id = randomUUID();

@@ -10,7 +10,17 @@ import {
   type HttpResponse,
   type TestAccount,
 } from '../../support/testServer';
-import { buildPatient, createPatient, findTablesContaining, getSession, requestProjection, startSessionSave, uploadCapture, waitForAccountDeletion, type SessionSaveBody } from '../fixtures';
+import {
+  buildPatient,
+  createPatient,
+  findTablesContaining,
+  getSession,
+  requestProjection,
+  startSessionSave,
+  uploadCapture,
+  waitForAccountDeletion,
+  type SessionSaveBody,
+} from '../fixtures';
 import { createLogRecorder } from '../logRecorder';
 
 const log = createLogRecorder();
@@ -108,7 +118,7 @@ it('a purge job interrupted by a database outage completes afterwards', async ()
   await reconnectDatabase();
 
   await waitForAccountDeletion(stack, deletedAccount.id);
-expect(await findTablesContaining(stack, [deletedAccount.email])).toEqual([]);
+  expect(await findTablesContaining(stack, [deletedAccount.email])).toEqual([]);
 });
 
 it('an account write has an idle timeout, so a hung process cannot keep the lock', async () => {

@@ -3,11 +3,9 @@ import { startInbox } from '../../../dev/mail';
 import { keptState } from '../../../dev/tls';
 import { connectDatabase, connectionOptions } from '../../../server/src/database/connection';
 import { createLogger } from '../../../server/src/logging/logger';
-import { startMockModelServer } from '../../support/mockModelServer';
+import { encodeModelResponse, startMockModelServer } from '../../support/mockModelServer';
 import { scratchFolder } from '../../support/scratchFolder';
 import { getProductionSettings, spawnServer } from '../../support/serverProcess';
-
-
 
 /** Creates the database, media directory, SMTP server and model that server processes share. */
 export async function createDeployment() {
@@ -16,7 +14,8 @@ export async function createDeployment() {
   const database = await createScratchDatabase();
   const db = connectDatabase(connectionOptions(database.url), createLogger('silent'));
   const inbox = await startInbox(certificate);
-  const onModelRequest = jest.fn(async (inputImage: Buffer) => inputImage);
+  // The model returns its input image.
+  const onModelRequest = jest.fn(encodeModelResponse);
   const model = await startMockModelServer(certificate, onModelRequest);
   const settings = await getProductionSettings({
     stateFolder: stateDirectory,
@@ -43,7 +42,6 @@ export async function createDeployment() {
     await inbox.close();
     await db.destroy();
     await database.drop();
-    
   }
 
   return { db, mediaFolder, inbox, onModelRequest, startProcess, close };
