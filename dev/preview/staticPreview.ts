@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Stack, StackOptions } from '../stack';
 import { PREVIEW_BASE_PATH } from './controls';
 import { startPreview } from './startPreview';
-import { CHECKOUT, viteConfig, type Mode } from './viteConfig';
+import { CHECKOUT, createViteConfig, type Mode } from './viteConfig';
 
 function getOutputDirectory(mode: Mode): string {
   return path.join(CHECKOUT, 'build/preview', mode);
@@ -12,7 +12,7 @@ function getOutputDirectory(mode: Mode): string {
 export async function buildStaticPreview(mode: Mode): Promise<void> {
   const { build, mergeConfig } = await import('vite');
   await build(
-    mergeConfig(viteConfig(mode), {
+    mergeConfig(createViteConfig(mode), {
       base: PREVIEW_BASE_PATH,
       build: { outDir: getOutputDirectory(mode), emptyOutDir: true },
     }),

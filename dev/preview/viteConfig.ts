@@ -37,8 +37,11 @@ function createWorkletsPlugin(idPattern: RegExp): Plugin {
   };
 }
 
-/** Builds a page of React Native code for the browser. `root` holds its index.html. */
-export function viteConfig(mode: Mode, root = path.join(CHECKOUT, 'dev/browser')): InlineConfig {
+/** The Vite settings for a page of React Native code. `root` is the directory of its index.html. */
+export function createViteConfig(
+  mode: Mode,
+  root = path.join(CHECKOUT, 'dev/browser'),
+): InlineConfig {
   return {
     root,
     mode,

@@ -2,7 +2,7 @@ import type { RequestHandler } from 'express';
 import type { Server } from 'node:https';
 import path from 'node:path';
 import { PREVIEW_BASE_PATH } from './controls';
-import { CHECKOUT, viteConfig } from './viteConfig';
+import { CHECKOUT, createViteConfig } from './viteConfig';
 
 // By default, Vite serves every file in the checkout.
 const ALLOWED_PATHS = [
@@ -24,7 +24,7 @@ const DENIED_GLOBS = ['**/node_modules/@semblante/**', '.env', '.env.*', '*.{pem
 export async function createViteMiddleware(server: Server): Promise<RequestHandler> {
   const { createServer } = await import('vite');
   const vite = await createServer({
-    ...viteConfig('development'),
+    ...createViteConfig('development'),
     base: PREVIEW_BASE_PATH,
     appType: 'mpa',
     server: {

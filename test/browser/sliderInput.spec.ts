@@ -1,9 +1,10 @@
 import type { CDPSession } from '@playwright/test';
 import { boundsOf, zonePolygons } from '@semblante/domain';
 import { performLongDrag } from '../../bench/slider/longDrag';
+import { getReactCommitCount } from '../../dev/driver/renderCounter';
 import frontal from '../../dev/samplePatient/frontal.json';
 import { expect } from './support/fixtures';
-import { getReactCommitCount, test } from './support/sliderFixtures';
+import { test } from './support/sliderFixtures';
 
 async function getLayoutCount(session: CDPSession) {
   const { metrics } = await session.send('Performance.getMetrics');

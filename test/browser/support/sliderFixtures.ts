@@ -3,6 +3,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 import { openAppPage, type AppDriver } from '../../../dev/driver/AppDriver';
 import { generateProjection, openDraftWithSelection } from '../../../dev/driver/projectionSteps';
+import { installRenderCounter } from '../../../dev/driver/renderCounter';
 import { seedAccount } from '../../../dev/sampleAccount/seedAccount';
 import frontal from '../../../dev/samplePatient/frontal.json';
 import { collectConsoleErrors, expect, test as base } from './fixtures';
@@ -26,24 +27,6 @@ async function mockAfterImage(page: Page) {
   );
 }
 
-/** Counts commits in `window.reactCommitCount`, through the hook that React DevTools uses. */
-function installCommitCounter() {
-  const globals = Object.assign(window, {
-    reactCommitCount: 0,
-    __REACT_DEVTOOLS_GLOBAL_HOOK__: {
-      supportsFiber: true,
-      inject: () => 1,
-      onCommitFiberRoot(): void {
-        globals.reactCommitCount += 1;
-      },
-    },
-  });
-}
-
-export function getReactCommitCount(page: Page) {
-  return page.evaluate<number>('window.reactCommitCount');
-}
-
 interface SharedProjection {
   app: AppDriver;
   slider: SliderDriver;
@@ -56,7 +39,7 @@ export const test = base.extend<{ slider: SliderDriver }, { sharedProjection: Sh
     async ({ browser, stack }, provideFixture) => {
       const app = await openAppPage(browser, stack.origin);
       const consoleErrors = collectConsoleErrors(app.page.context());
-      await app.page.addInitScript(installCommitCounter);
+      await installRenderCounter(app.page);
       await mockAfterImage(app.page);
       await openDraftWithSelection(app, await seedAccount(stack));
       await generateProjection(app);

@@ -54,6 +54,10 @@ export async function installRenderCounter(page: Page): Promise<void> {
   });
 }
 
+export function getReactCommitCount(page: Page): Promise<number> {
+  return page.evaluate(() => window.renderCounts.commits);
+}
+
 /** Throws if a component's mount was not counted, since a zero would then prove nothing. */
 export async function getRenderCounts(page: Page): Promise<RenderCounts> {
   const counts = await page.evaluate(() => window.renderCounts);
