@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { setUpMockModel } from '../support/mockModel';
-import { listMediaFiles, lockTable } from '../support/testDatabase';
+import { expectNoOrphanedFiles, listMediaFiles, lockTable } from '../support/testDatabase';
 import {
   createHttpClient,
   createTestAccount,
@@ -43,6 +43,8 @@ describe('after the purge job', () => {
   beforeAll(async () => {
     otherAccount = await createTestAccount(stack);
     otherConsultation = await createConsultation(otherAccount);
+    // Saving queues the removal of the provisional capture's files.
+    await expectNoOrphanedFiles(stack);
     otherAccountFiles = await listMediaFiles(stack);
 
     account = await createTestAccount(stack, { name: 'Zuleica Werneck' });
