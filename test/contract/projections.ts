@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@semblante/domain';
+import sharp from 'sharp';
 import type { Backend } from './backends';
 import { expectServerError } from './testClient';
-import { createTestSession, type TestSession } from './testSession';
+import { createTestSession, PHOTO_PATH, type TestSession } from './testSession';
 
 export function defineProjectionTests(backend: Backend) {
   let session: TestSession;
@@ -73,6 +74,40 @@ export function defineProjectionTests(backend: Backend) {
 
   it('rejects a save with an unknown projectionId', async () => {
     await expectServerError(session.saveWithCaptures({ projectionId: randomUUID() }), 'conflict');
+  });
+
+  describe('saving a projection', () => {
+    let projectionId: string;
+    beforeEach(async () => {
+      projectionId = (await session.generateProjection()).id;
+    });
+
+    async function replacePhoto() {
+      const { contents } = backend.files;
+      contents.set(PHOTO_PATH, await sharp(contents.get(PHOTO_PATH)).flop().toBuffer());
+    }
+
+    it('is rejected with different selections', async () => {
+      const selections = [{ ...session.request.selections[0], procedureCode: 'caha' as const }];
+      await expectServerError(session.saveWithCaptures({ projectionId, selections }), 'conflict');
+    });
+
+    it('is rejected with a different frontal photo', async () => {
+      await replacePhoto();
+      await expectServerError(session.saveWithCaptures({ projectionId }), 'conflict');
+    });
+
+    it('is rejected without a frontal photo', async () => {
+      const captureIds = [session.captures[1].id];
+      await expectServerError(session.saveWithCaptures({ projectionId, captureIds }), 'conflict');
+    });
+
+    it('does not list it beside a different frontal photo while the save is incomplete', async () => {
+      await replacePhoto();
+      await session.api.saveSession({ ...session.request, projectionId });
+      await session.api.uploadCapture(session.id, session.captures[0], PHOTO_PATH);
+      expect((await session.api.getSession(session.id)).projection).toBeNull();
+    });
   });
 
   it('rejects a generation for a saved session', async () => {

@@ -88,6 +88,7 @@ export interface CaptureRow extends OwnedRow {
   session_id: string;
   angle: Angle;
   provisional: boolean;
+  photo_hash: string;
   photo_key: string;
   thumbnail_key: string;
   width: number;
@@ -102,6 +103,9 @@ export interface ProjectionRow extends OwnedRow {
   session_id: string;
   status: 'pending' | 'ok' | 'refused' | 'error';
   error_code: ErrorCode | null;
+  /** The inputs: the frontal photo's hash and the `choiceKey` of each selection. */
+  photo_hash: string;
+  choice_keys: string[];
   prompt: string;
   model: string;
   generative: boolean;

@@ -1,3 +1,4 @@
+import { subtle } from 'node:crypto';
 import { LIMITS, type Size } from '@semblante/domain';
 import { HttpError } from '../http/HttpError';
 import { inTurn } from './pictureWork';
@@ -8,6 +9,8 @@ export interface PreparedPhoto extends Size {
   thumbnail: Buffer;
   /** What `jpeg` was encoded from. */
   pixels: Raster;
+  /** The SHA-256 of the uploaded file, which does not depend on the encoder's version. */
+  photoHash: string;
 }
 
 const NO_LARGER = { fit: 'inside', withoutEnlargement: true } as const;
@@ -28,7 +31,7 @@ async function decode(bytes: Buffer): Promise<Raster> {
   });
 }
 
-/** An upload as it is stored: upright, sRGB, capped in size, and with none of its metadata. */
+/** Re-encodes `bytes` for storage: upright, sRGB, within `LIMITS.photoLongSide`, without metadata. */
 export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   if (bytes.length === 0) throw new HttpError('image_empty');
   return inTurn(async () => {
@@ -38,6 +41,7 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
       .resize(LIMITS.thumbnailLongSide, LIMITS.thumbnailLongSide, NO_LARGER)
       .jpeg({ quality: 82 })
       .toBuffer();
-    return { jpeg, thumbnail, pixels, width: pixels.width, height: pixels.height };
+    const photoHash = Buffer.from(await subtle.digest('SHA-256', bytes)).toString('hex');
+    return { jpeg, thumbnail, pixels, photoHash, width: pixels.width, height: pixels.height };
   });
 }

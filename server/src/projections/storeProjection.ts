@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { choiceKey } from '@semblante/domain';
 import type { Dependencies } from '../dependencies';
 import { writeWithPictures } from '../media/writeWithPictures';
 import type { PreparedPhoto } from '../pictures/preparePhoto';
@@ -10,28 +11,30 @@ import { settleSession } from './ledger';
 import type { ProjectionPictures } from './render/renderProjection';
 
 /**
- * Stores the pictures together with the photo and selections that they belong to. The guards run
- * again, since a deletion or a withdrawal of consent may have come while the model worked.
+ * Stores `images` with the photo and selections that they were generated from. The guards run
+ * again, because a deletion or a consent withdrawal may have committed during the generation.
  */
 export function storeProjection(
   deps: Dependencies,
   { id, practitionerId, sessionId, selections, faceBox, contours }: Generation,
-  { jpeg, thumbnail, width, height }: PreparedPhoto,
-  pictures: ProjectionPictures,
+  { jpeg, thumbnail, photoHash, width, height }: PreparedPhoto,
+  images: ProjectionPictures,
 ): Promise<void> {
-  const files = { ...pictures, photo: jpeg, thumbnail };
-  return writeWithPictures(deps, practitionerId, files, async (write, keep) => {
+  const files = { ...images, photo: jpeg, thumbnail };
+  return writeWithPictures(deps, practitionerId, files, async (write, storeImage) => {
     const { trx } = write;
     const session = await requireSession(write, sessionId);
-    const stillPending = await trx('projections').where({ id, status: 'pending' }).first('id');
-    if (!stillPending) return;
+    const pendingRow = await trx('projections').where({ id, status: 'pending' }).first('id');
+    if (!pendingRow) return;
 
     await trx('projections')
       .where({ id })
       .update({
         status: 'ok',
-        image_key: await keep('image'),
-        comparison_key: await keep('comparison'),
+        photo_hash: photoHash,
+        choice_keys: selections.map(choiceKey),
+        image_key: await storeImage('image'),
+        comparison_key: await storeImage('comparison'),
         // An unsaved session shows its newest projection, which must be the last one stored.
         created_at: trx.raw('clock_timestamp()'),
       });
@@ -44,11 +47,12 @@ export function storeProjection(
       contours,
       width,
       height,
-      photoKey: await keep('photo'),
-      thumbnailKey: await keep('thumbnail'),
+      photoHash,
+      photoKey: await storeImage('photo'),
+      thumbnailKey: await storeImage('thumbnail'),
     });
-    const saveHasBegun = session.capture_ids !== null;
-    if (!saveHasBegun) await replaceSelections(trx, sessionId, selections);
+    const hasSaveStarted = session.capture_ids !== null;
+    if (!hasSaveStarted) await replaceSelections(trx, sessionId, selections);
     await settleSession(trx, sessionId, null);
   });
 }

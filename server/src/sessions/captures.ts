@@ -3,22 +3,25 @@ import type { AccountWrite } from '../accounts/accountWrite';
 import type { CaptureRow } from '../database/tables';
 
 interface StoredCapture extends NewCapture, Size {
+  photoHash: string;
   photoKey: string;
   thumbnailKey: string;
-  /** The frontal photo sent with Generate, which stands for the session until it is saved. */
+  /** True for a generation's frontal photo, which the session shows until it is saved. */
   provisional: boolean;
 }
 
-/** Replaces the earlier shot of its kind and angle, unless a Save is counting on that one. */
+/** Replaces the capture with the same `angle` and `provisional`, unless it is in `capture_ids`. */
 export async function insertCapture(
   { trx, practitionerId }: AccountWrite,
   sessionId: string,
   capture: StoredCapture,
 ): Promise<CaptureRow> {
   const { id, angle, provisional, width, height, contours } = capture;
-  const named = trx('sessions').where({ id: sessionId }).select(trx.raw('unnest(capture_ids)'));
+  const referencedIds = trx('sessions')
+    .where({ id: sessionId })
+    .select(trx.raw('unnest(capture_ids)'));
   const slot = { session_id: sessionId, angle, provisional };
-  await trx('captures').where(slot).whereNotIn('id', named).delete();
+  await trx('captures').where(slot).whereNotIn('id', referencedIds).delete();
   const [row] = await trx('captures')
     .insert({
       ...slot,
@@ -27,6 +30,7 @@ export async function insertCapture(
       height,
       contours,
       practitioner_id: practitionerId,
+      photo_hash: capture.photoHash,
       photo_key: capture.photoKey,
       thumbnail_key: capture.thumbnailKey,
       yaw_deg: capture.yawDeg,

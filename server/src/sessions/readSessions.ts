@@ -19,16 +19,20 @@ function shownCaptures(session: SessionRow, newestFirst: CaptureRow[]): CaptureR
   });
 }
 
-/** The one that Save named. Before any Save, the newest. */
-const shownProjection = (
+/** Returns the projection that a save references, or else the newest, if its photo is in `captures`. */
+function findVisibleProjection(
   session: SessionRow,
-  newestFirst: ProjectionRow[],
-): ProjectionRow | undefined =>
-  newestFirst.find(row =>
+  captures: CaptureRow[],
+  projectionsNewestFirst: ProjectionRow[],
+): ProjectionRow | undefined {
+  const frontalCapture = captures.find(capture => capture.angle === 'frontal');
+  const projection = projectionsNewestFirst.find(row =>
     session.capture_ids ? row.id === session.projection_id : row.session_id === session.id,
   );
+  return projection?.photo_hash === frontalCapture?.photo_hash ? projection : undefined;
+}
 
-async function withParts(db: Knex, sessions: SessionRow[]): Promise<Session[]> {
+async function loadSessionDetails(db: Knex, sessions: SessionRow[]): Promise<Session[]> {
   const ids = sessions.map(({ id }) => id);
   const selections = await readSelections(db, ids);
   const captures = await db('captures').whereIn('session_id', ids).orderBy('created_at', 'desc');
@@ -38,7 +42,8 @@ async function withParts(db: Knex, sessions: SessionRow[]): Promise<Session[]> {
     .orderBy('created_at', 'desc');
 
   return sessions.map(session => {
-    const projection = shownProjection(session, projections);
+    const visibleCaptures = shownCaptures(session, captures);
+    const projection = findVisibleProjection(session, visibleCaptures, projections);
     return {
       id: session.id,
       patientId: session.patient_id,
@@ -46,7 +51,7 @@ async function withParts(db: Knex, sessions: SessionRow[]): Promise<Session[]> {
       createdAt: session.created_at.toISOString(),
       syncedAt: session.synced_at?.toISOString() ?? null,
       errorCode: session.error_code,
-      captures: shownCaptures(session, captures).map(toCapture),
+      captures: visibleCaptures.map(toCapture),
       selections: selections.flatMap(({ sessionId, ...selection }) =>
         sessionId === session.id ? selection : [],
       ),
@@ -58,7 +63,7 @@ async function withParts(db: Knex, sessions: SessionRow[]): Promise<Session[]> {
 export async function readSession(db: Knex, practitionerId: string, id: string): Promise<Session> {
   const row = await db('sessions').where({ id, practitioner_id: practitionerId }).first();
   if (!row) throw new HttpError('not_found');
-  const [session] = await withParts(db, [row]);
+  const [session] = await loadSessionDetails(db, [row]);
   return session;
 }
 
@@ -73,5 +78,5 @@ export async function listSessions(
   if (cursor) query.whereRaw('(created_at, id) < (?, ?)', readCursor(cursor, cursorSchema));
   const rows = await query.orderByRaw('created_at desc, id desc').limit(limit + 1);
   const { items, next } = toPage(rows, limit, row => [row.created_at, row.id]);
-  return { items: await withParts(db, items), next };
+  return { items: await loadSessionDetails(db, items), next };
 }

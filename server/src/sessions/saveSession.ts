@@ -1,6 +1,6 @@
 import { choiceKey, type Session, type SessionSave } from '@semblante/domain';
 import type { AccountWrite } from '../accounts/accountWrite';
-import type { SessionRow } from '../database/tables';
+import type { CaptureRow, SessionRow } from '../database/tables';
 import { HttpError } from '../http/HttpError';
 import { refreshLastSession } from '../patients/writePatient';
 import { openSession, requirePartOf } from './guards';
@@ -9,6 +9,9 @@ import { readSelections, replaceSelections } from './selections';
 
 const sameMembers = (a: string[], b: string[]): boolean =>
   a.length === b.length && a.every(member => b.includes(member));
+
+const createProjectionConflict = (): HttpError =>
+  new HttpError('conflict', { fields: { projectionId: 'invalid' } });
 
 async function requireRepeat(
   { trx }: AccountWrite,
@@ -23,33 +26,51 @@ async function requireRepeat(
   if (!isRepeat) throw new HttpError('session_saved');
 }
 
-async function requireOwnParts(
+async function validateReferences(
   { trx }: AccountWrite,
   session: SessionRow,
-  { captureIds, projectionId }: SessionSave,
+  { captureIds, projectionId, selections }: SessionSave,
 ): Promise<void> {
   const captures = await trx('captures').whereIn('id', captureIds);
   for (const capture of captures) requirePartOf(session, capture, 'captureIds');
   if (!projectionId) return;
   const projection = await trx('projections').where({ id: projectionId, status: 'ok' }).first();
-  if (!projection) throw new HttpError('conflict', { fields: { projectionId: 'invalid' } });
+  if (!projection) throw createProjectionConflict();
   requirePartOf(session, projection, 'projectionId');
+  if (!sameMembers(projection.choice_keys, selections.map(choiceKey))) {
+    throw createProjectionConflict();
+  }
 }
 
-/** Marks the session saved once every capture that Save named is stored, and drops the rest. */
+/** Throws unless the projection `projectionId` was generated from the photo of `frontalCapture`. */
+async function requireProjectionPhoto(
+  { trx }: AccountWrite,
+  projectionId: string,
+  frontalCapture: CaptureRow | undefined,
+): Promise<void> {
+  const [projection] = await trx('projections').where({ id: projectionId });
+  if (projection.photo_hash !== frontalCapture?.photo_hash) throw createProjectionConflict();
+}
+
+/**
+ * Marks `session` as saved if every capture in its `capture_ids` is stored, and deletes its
+ * unreferenced captures and projections.
+ */
 export async function finishSave(write: AccountWrite, session: SessionRow): Promise<void> {
   const { trx } = write;
-  const { id, capture_ids: captureIds } = session;
+  const { id, capture_ids: captureIds, projection_id: projectionId } = session;
   if (!captureIds) return;
-  const ofSession = { session_id: id };
-  const angles = await trx('captures').where(ofSession).whereIn('id', captureIds).pluck('angle');
-  if (new Set(angles).size < angles.length) {
+  const captures = await trx('captures').where({ session_id: id }).whereIn('id', captureIds);
+  const capturesByAngle = new Map(captures.map(capture => [capture.angle, capture]));
+  if (capturesByAngle.size < captures.length) {
     throw new HttpError('conflict', { fields: { angle: 'invalid' } });
   }
-  if (angles.length < captureIds.length) return;
+  if (captures.length < captureIds.length) return;
+  if (projectionId)
+    await requireProjectionPhoto(write, projectionId, capturesByAngle.get('frontal'));
 
-  await trx('captures').where(ofSession).whereNotIn('id', captureIds).delete();
-  await trx('projections').where(ofSession).whereNot('id', session.projection_id).delete();
+  await trx('captures').where({ session_id: id }).whereNotIn('id', captureIds).delete();
+  await trx('projections').where({ session_id: id }).whereNot('id', projectionId).delete();
   await trx('sessions')
     .where({ id })
     .update({ status: 'saved', error_code: null, synced_at: trx.fn.now() });
@@ -63,7 +84,7 @@ export async function saveSession(write: AccountWrite, save: SessionSave): Promi
   if (session.status === 'saved') {
     await requireRepeat(write, session, save);
   } else {
-    await requireOwnParts(write, session, save);
+    await validateReferences(write, session, save);
     await replaceSelections(trx, save.id, save.selections);
     const [updated] = await trx('sessions')
       .where({ id: save.id })

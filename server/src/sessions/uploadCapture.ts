@@ -18,15 +18,15 @@ export async function uploadCapture(
   deps: Dependencies,
   { practitionerId, sessionId, capture, photo }: Upload,
 ): Promise<Capture> {
-  const { jpeg, thumbnail, width, height } = await preparePhoto(photo);
-  const pictures = { photo: jpeg, thumbnail };
+  const { jpeg, thumbnail, photoHash, width, height } = await preparePhoto(photo);
+  const images = { photo: jpeg, thumbnail };
 
-  return writeWithPictures(deps, practitionerId, pictures, async (write, keep) => {
+  return writeWithPictures(deps, practitionerId, images, async (write, storeImage) => {
     const session = await requireSession(write, sessionId);
-    const repeated = await write.trx('captures').where({ id: capture.id }).first();
-    if (repeated) {
-      requirePartOf(session, repeated, 'id');
-      return toCapture(repeated);
+    const existingCapture = await write.trx('captures').where({ id: capture.id }).first();
+    if (existingCapture) {
+      requirePartOf(session, existingCapture, 'id');
+      return toCapture(existingCapture);
     }
     if (session.status === 'saved') throw new HttpError('session_saved');
 
@@ -35,8 +35,9 @@ export async function uploadCapture(
       width,
       height,
       provisional: false,
-      photoKey: await keep('photo'),
-      thumbnailKey: await keep('thumbnail'),
+      photoHash,
+      photoKey: await storeImage('photo'),
+      thumbnailKey: await storeImage('thumbnail'),
     });
     await finishSave(write, session);
     return toCapture(row);

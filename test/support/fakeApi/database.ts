@@ -40,6 +40,8 @@ export interface SessionRow extends OwnedRow {
   captures: Capture[];
   /** Generation results by request id. */
   generations: Map<string, Projection | ErrorCode>;
+  /** The inputs of each successful generation, by request id. */
+  projectionInputs: Map<string, { photo: Uint8Array; selectionsKey: string }>;
   saveRequest: SessionSave | null;
   /** Image bytes by URL. */
   images: Map<string, Uint8Array>;

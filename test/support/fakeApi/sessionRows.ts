@@ -1,4 +1,10 @@
-import { ANGLES, type NewCapture, type Projection, type Session } from '@semblante/domain';
+import {
+  ANGLES,
+  type Capture,
+  type NewCapture,
+  type Projection,
+  type Session,
+} from '@semblante/domain';
 import frontalFace from '../../../dev/samplePatient/frontal.json';
 import type { AccountRow, SessionRow } from './database';
 
@@ -16,6 +22,7 @@ export function createSessionRow(owner: AccountRow, id: string, patientId: strin
     },
     captures: [],
     generations: new Map(),
+    projectionInputs: new Map(),
     saveRequest: null,
     images: new Map(),
   };
@@ -23,6 +30,14 @@ export function createSessionRow(owner: AccountRow, id: string, patientId: strin
 
 export function listProjections(row: SessionRow) {
   return [...row.generations.values()].filter(result => typeof result === 'object');
+}
+
+/** Whether `captures` includes the frontal photo that `projectionId` was generated from. */
+export function hasProjectionPhoto(row: SessionRow, projectionId: string, captures: Capture[]) {
+  const frontalCapture = captures.find(capture => capture.angle === 'frontal');
+  if (!frontalCapture) return false;
+  const { photo } = row.projectionInputs.get(projectionId)!;
+  return Buffer.compare(photo, row.images.get(frontalCapture.imageUrl)!) === 0;
 }
 
 export function toSession(row: SessionRow): Session {
@@ -34,7 +49,9 @@ export function toSession(row: SessionRow): Session {
     const candidates = row.captures.filter(capture => capture.angle === angle);
     return candidates.find(({ id }) => saveRequest?.captureIds.includes(id)) ?? candidates[0] ?? [];
   });
-  return { ...session, captures, projection: projections.at(-1) ?? null };
+  const projection = projections.at(-1);
+  const isVisible = projection && hasProjectionPhoto(row, projection.id, captures);
+  return { ...session, captures, projection: isVisible ? projection : null };
 }
 
 /** Does not decode `photo`: every capture reports the sample patient's dimensions. */

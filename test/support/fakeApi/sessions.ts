@@ -6,6 +6,7 @@ import {
   pageQuerySchema,
   projectionRequestSchema,
   sessionSaveSchema,
+  type Choice,
   type Session,
   type SessionSave,
 } from '@semblante/domain';
@@ -20,6 +21,7 @@ import {
   addCapture,
   addProjection,
   createSessionRow,
+  hasProjectionPhoto,
   listProjections,
   parseImageUrl,
   toSession,
@@ -33,8 +35,10 @@ const MODEL_ERROR_CODES = {
 
 const getSortKey = ({ createdAt, id }: Session) => createdAt + id;
 
+const getSelectionsKey = (selections: Choice[]) => selections.map(choiceKey).sort().join();
+
 function getSaveFingerprint({ captureIds, selections, projectionId }: SessionSave) {
-  return [...captureIds, ...selections.map(choiceKey), projectionId].sort().join();
+  return [...captureIds, getSelectionsKey(selections), projectionId].sort().join();
 }
 
 function assignSelectionIds(selections: SessionSave['selections']) {
@@ -84,6 +88,9 @@ export function createSessionHandlers(database: Database, owner: AccountRow, fil
     const { captureIds, projectionId } = row.saveRequest;
     const savedCaptures = row.captures.filter(({ id }) => captureIds.includes(id));
     if (savedCaptures.length < captureIds.length) return;
+    if (projectionId && !hasProjectionPhoto(row, projectionId, savedCaptures)) {
+      throw createServerError('conflict');
+    }
     for (const url of row.images.keys()) {
       const { resourceId } = parseImageUrl(url);
       if (resourceId !== projectionId && !captureIds.includes(resourceId)) row.images.delete(url);
@@ -110,6 +117,7 @@ export function createSessionHandlers(database: Database, owner: AccountRow, fil
     addCapture(row, { id: randomUUID(), angle: 'frontal', yawDeg: null, faceBox, contours }, photo);
     if (!row.saveRequest) row.session.selections = assignSelectionIds(selections);
     row.session = { ...row.session, status: 'projected', errorCode: null };
+    row.projectionInputs.set(id, { photo, selectionsKey: getSelectionsKey(selections) });
     return addProjection(row, id);
   }
 
@@ -130,8 +138,11 @@ export function createSessionHandlers(database: Database, owner: AccountRow, fil
         if (!isRetry) throw createServerError('session_saved');
         return toSession(row);
       }
-      const hasProjection = listProjections(row).some(({ id }) => id === request.projectionId);
-      if (request.projectionId !== null && !hasProjection) throw createServerError('conflict');
+      if (request.projectionId) {
+        const expectedKey = row.projectionInputs.get(request.projectionId)?.selectionsKey;
+        if (getSelectionsKey(request.selections) !== expectedKey)
+          throw createServerError('conflict');
+      }
       row.saveRequest = request;
       row.session.createdAt = request.createdAt;
       row.session.selections = assignSelectionIds(request.selections);
