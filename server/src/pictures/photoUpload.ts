@@ -13,6 +13,10 @@ interface PhotoUpload {
 
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 const MAX_BODY_BYTES = LIMITS.imageBytes + LIMITS.jsonBytes + MULTIPART_OVERHEAD_BYTES;
+/** For all the uploads of one process. It fits ten concurrent generations of the largest photo. */
+const MAX_RESERVED_BYTES = 192 * 1024 * 1024;
+
+let reservedBytes = 0;
 
 const parseMultipartBody = promisify(
   multer({
@@ -39,8 +43,9 @@ function parseRequest(text: string | undefined): unknown {
   }
 }
 
-/** Reads a multipart body made of the file `photo` and the JSON field `request`. */
-export async function readPhotoUpload(request: Request, response: Response): Promise<PhotoUpload> {
+async function readPhotoUpload(request: Request, response: Response): Promise<PhotoUpload> {
+  // multer never calls back for a request whose client has already disconnected.
+  if (request.socket.destroyed) throw new HttpError('invalid_request');
   await parseLimitedBody(request, MAX_BODY_BYTES, createImageTooLargeError, () =>
     parseMultipartBody(request, response).catch((cause: unknown) => {
       throw convertUploadError(cause);
@@ -48,4 +53,26 @@ export async function readPhotoUpload(request: Request, response: Response): Pro
   );
   if (!request.file) throw new HttpError('invalid_request', { fields: { photo: 'required' } });
   return { photo: request.file.buffer, request: parseRequest(request.body.request) };
+}
+
+/**
+ * Reads a multipart body made of the file `photo` and the JSON field `request`, and passes it to
+ * `handleUpload`. The body counts toward `MAX_RESERVED_BYTES` until `handleUpload` settles.
+ */
+export async function processPhotoUpload<Result>(
+  request: Request,
+  response: Response,
+  handleUpload: (upload: PhotoUpload) => Promise<Result>,
+): Promise<Result> {
+  const declaredBytes = Number(request.headers['content-length'] ?? MAX_BODY_BYTES);
+  const bodyBytes = Math.min(declaredBytes, MAX_BODY_BYTES);
+  if (reservedBytes + bodyBytes > MAX_RESERVED_BYTES) {
+    throw new HttpError('unavailable', { limit: MAX_RESERVED_BYTES });
+  }
+  reservedBytes += bodyBytes;
+  try {
+    return await handleUpload(await readPhotoUpload(request, response));
+  } finally {
+    reservedBytes -= bodyBytes;
+  }
 }

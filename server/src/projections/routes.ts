@@ -6,7 +6,7 @@ import { HttpError } from '../http/HttpError';
 import { idParam } from '../http/idParam';
 import { spendAttempt } from '../http/rateLimits';
 import { sendPicture } from '../media/sendPicture';
-import { readPhotoUpload } from '../pictures/photoUpload';
+import { processPhotoUpload } from '../pictures/photoUpload';
 import { awaitOutcome } from './awaitOutcome';
 import { generate } from './generate';
 import { toProjection } from './projectionView';
@@ -24,26 +24,24 @@ export function projectionRoutes(deps: Dependencies): Router {
     };
   }
 
-  router.post('/sessions/:id/projections', async (req, res) => {
-    const practitioner = practitionerOf(res);
-    const target = { practitionerId: practitioner.id, sessionId: idParam(req) };
-    await spendAttempt(db, 'generation', practitioner.id);
-    const upload = await readPhotoUpload(req, res);
-    const generation = {
-      language: practitioner.language,
-      ...projectionRequestSchema.parse(upload.request),
-      ...target,
-    };
+  router.post('/sessions/:id/projections', async (request, response) => {
+    const { id: practitionerId, language } = practitionerOf(response);
+    const sessionId = idParam(request);
+    await spendAttempt(db, 'generation', practitionerId);
+    const { projection, remaining } = await processPhotoUpload(request, response, async upload => {
+      const fields = projectionRequestSchema.parse(upload.request);
+      const generation = { language, ...fields, practitionerId, sessionId };
+      await generate(deps, generation, upload.photo);
+      return awaitOutcome(db, generation);
+    });
 
-    await generate(deps, generation, upload.photo);
-    const { projection, remaining } = await awaitOutcome(db, generation);
     if (projection.error_code) {
       const { status, reply } = new HttpError(projection.error_code);
-      res
+      response
         .status(status)
         .json({ id: projection.id, status: projection.status, remaining, ...reply });
     } else {
-      res.json({ ...toProjection(projection), remaining } satisfies GeneratedProjection);
+      response.json({ ...toProjection(projection), remaining } satisfies GeneratedProjection);
     }
   });
 

@@ -5,7 +5,7 @@ import { practitionerOf } from '../accounts/authenticate';
 import type { Dependencies } from '../dependencies';
 import { idParam } from '../http/idParam';
 import { sendPicture } from '../media/sendPicture';
-import { readPhotoUpload } from '../pictures/photoUpload';
+import { processPhotoUpload } from '../pictures/photoUpload';
 import { deleteSession } from './deleteSession';
 import { listSessions, readSession } from './readSessions';
 import { saveSession } from './saveSession';
@@ -50,11 +50,14 @@ export function sessionRoutes(deps: Dependencies): Router {
     res.sendStatus(204);
   });
 
-  router.post('/sessions/:id/captures', async (req, res) => {
-    const target = { practitionerId: practitionerOf(res).id, sessionId: idParam(req) };
-    const { photo, request } = await readPhotoUpload(req, res);
-    const capture = newCaptureSchema.parse(request);
-    res.status(201).json(await uploadCapture(deps, { ...target, capture, photo }));
+  router.post('/sessions/:id/captures', async (request, response) => {
+    const practitionerId = practitionerOf(response).id;
+    const sessionId = idParam(request);
+    const storedCapture = await processPhotoUpload(request, response, upload => {
+      const capture = newCaptureSchema.parse(upload.request);
+      return uploadCapture(deps, { practitionerId, sessionId, capture, photo: upload.photo });
+    });
+    response.status(201).json(storedCapture);
   });
 
   router.get('/sessions/:id/captures/:captureId/image', sendCapture('photo_key'));
