@@ -26,6 +26,8 @@ describe('personNameSchema', () => {
       'Ana Paula de Souza',
     ],
     ['removes direction marks', '\u202aAna Souza\u202c', 'Ana Souza'],
+    ['removes the object replacement character', 'Ana Souza\ufffc', 'Ana Souza'],
+    ['replaces control characters', 'Ana\u0085Souza\u007f', 'Ana Souza'],
     ['preserves apostrophes', 'Sant´Anna D’Ávila', 'Sant´Anna D’Ávila'],
     ['preserves markup and emoji', 'Carla <b>(irmã)</b> 💉', 'Carla <b>(irmã)</b> 💉'],
     ['counts an emoji as one character', '💉'.repeat(120), '💉'.repeat(120)],

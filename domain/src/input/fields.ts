@@ -20,8 +20,10 @@ export const characterCount = (text: string): number => [...text].length;
 
 // PostgreSQL's text holds neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\ud800-\udfff]/gu;
-// Zero-width and direction marks, which come along with text copied from chats and contacts.
-const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+// Zero-width characters, direction marks and object placeholders, from pasted or dictated text.
+const INVISIBLE = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\ufffc]/g;
+
+const WHITESPACE_OR_CONTROL = /[\s\p{Cc}]+/gu;
 
 // Above the 30 consecutive marks that Unicode's Stream-Safe Text Format allows.
 const OVERLONG_MARK_SEQUENCE = /\p{M}{31}/u;
@@ -34,7 +36,9 @@ const sanitizeText = (text: string): string => normalizeUnicode(text.replace(UNS
 
 export const singleLineSchema = z
   .string(because('required'))
-  .overwrite(text => sanitizeText(text.replace(INVISIBLE, '')).replace(/\s+/g, ' ').trim());
+  .overwrite(text =>
+    sanitizeText(text.replace(INVISIBLE, '')).replace(WHITESPACE_OR_CONTROL, ' ').trim(),
+  );
 
 export const personNameSchema = singleLineSchema
   .min(1, because('required'))
