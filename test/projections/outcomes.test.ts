@@ -39,6 +39,21 @@ describe('with a model that responds', () => {
     });
   });
 
+  it.each(['contours', 'faceBox'])('responds 200 when only %s is null', async fieldName => {
+    const response = await session.generateProjection({ [fieldName]: null });
+
+    expect(response.outcome).toBe('200');
+  });
+
+  it('requires faceBox when contours is null', async () => {
+    const response = await session.generateProjection({ contours: null, faceBox: null });
+
+    expect(response.body.error).toEqual({
+      code: 'invalid_request',
+      fields: { faceBox: 'required' },
+    });
+  });
+
   it.each<NamedEdit>([
     ['declines', async () => null],
     ['returns an unrelated image', request => sharp(request.picture).rotate(180).toBuffer()],

@@ -23,14 +23,20 @@ export const newCaptureSchema = z.object({
 });
 export type NewCapture = z.output<typeof newCaptureSchema>;
 
-export const projectionRequestSchema = z.object({
-  id: idSchema,
-  patientId: idSchema,
-  selections: selectionsSchema.refine(selections => selections.length > 0, because('required')),
-  /** The watermark's language, when the device's is newer than the account's. */
-  language: z.enum(LANGUAGES).optional(),
-  ...faceFields,
-});
+export const projectionRequestSchema = z
+  .object({
+    id: idSchema,
+    patientId: idSchema,
+    selections: selectionsSchema.refine(selections => selections.length > 0, because('required')),
+    /** The watermark's language, when the device's is newer than the account's. */
+    language: z.enum(LANGUAGES).optional(),
+    ...faceFields,
+  })
+  // The server has no face detector, so without either field it could edit the background.
+  .refine(({ contours, faceBox }) => contours !== null || faceBox !== null, {
+    ...because('required'),
+    path: ['faceBox'],
+  });
 export type ProjectionRequest = z.output<typeof projectionRequestSchema>;
 
 export const sessionSaveSchema = z.object({
