@@ -1,5 +1,5 @@
 import { inTurn } from '../../server/src/pictures/pictureWork';
-import { openPicture, openRaster, toRaster } from '../../server/src/pictures/raster';
+import { openImage, openRaster, toRaster } from '../../server/src/pictures/raster';
 import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
 import { anatomyOf } from './anatomy';
 import { fieldsFor } from './fields';
@@ -11,7 +11,7 @@ export async function retouch(request: ModelRequest): Promise<Buffer | null> {
   const anatomy = anatomyOf(request.face);
   if (!anatomy) return null;
   return inTurn(async () => {
-    const photo = await toRaster(openPicture(request.picture));
+    const photo = await toRaster(openImage(request.picture));
     const fields = await fieldsFor(anatomy, request.choices, request.seed);
     await treatSkin(photo, anatomy, fields);
     const reshaped = await warp(photo, fields);

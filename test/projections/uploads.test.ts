@@ -13,6 +13,9 @@ const HIGH_QUALITY = { quality: 98, chromaSubsampling: '4:4:4' };
 /** The `ftyp` box with which an iPhone's HEIC file starts. */
 const HEIC_HEADER = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic', 'latin1');
 
+const START_OF_SCAN = Buffer.from([0xff, 0xda]);
+const END_OF_IMAGE = Buffer.from([0xff, 0xd9]);
+
 // Mean differences in 8-bit levels. Converting to CMYK clips the colors outside its gamut.
 const JPEG_TOLERANCE = 3;
 const CMYK_TOLERANCE = 11;
@@ -60,6 +63,24 @@ const padToLength = (bytes: Buffer, length: number) => Buffer.concat([bytes], le
 
 const truncateToHalf = (bytes: Buffer) => bytes.subarray(0, bytes.length / 2);
 
+/** Sets the scan header's last coefficient index to 0. Decoders ignore it in a baseline JPEG. */
+function clearSpectralSelection(jpeg: Buffer) {
+  const markerIndex = jpeg.indexOf(START_OF_SCAN);
+  const headerLength = jpeg.readUInt16BE(markerIndex + 2);
+  const result = Buffer.from(jpeg);
+  result[markerIndex + headerLength] = 0;
+  return result;
+}
+
+function insertPaddingBeforeScan(jpeg: Buffer) {
+  const markerIndex = jpeg.indexOf(START_OF_SCAN);
+  return Buffer.concat([
+    jpeg.subarray(0, markerIndex),
+    Buffer.alloc(3),
+    jpeg.subarray(markerIndex),
+  ]);
+}
+
 async function getFaceDifference(actualImage: Buffer, expectedImage: Buffer) {
   const actual = await decodeImage(actualImage);
   const expected = await decodeImage(expectedImage);
@@ -91,6 +112,31 @@ describe('preparePhoto', () => {
         height: 320,
       });
     });
+  });
+
+  describe.each([
+    ['nonstandard scan parameters', clearSpectralSelection],
+    ['padding between segments', insertPaddingBeforeScan],
+  ])('given a JPEG with %s', (_description, modifyHeader) => {
+    it('returns the same image as for a plain JPEG', async () => {
+      const expected = await preparePhoto(plainPhoto);
+
+      const actual = await preparePhoto(modifyHeader(plainPhoto));
+
+      expect(actual.jpeg.equals(expected.jpeg)).toBe(true);
+    });
+
+    it('rejects it when it is also truncated', async () => {
+      const upload = truncateToHalf(modifyHeader(plainPhoto));
+
+      await expect(preparePhoto(upload)).rejects.toMatchObject({ code: 'image_unreadable' });
+    });
+  });
+
+  it('rejects a JPEG that has an end marker but incomplete pixel data', async () => {
+    const upload = Buffer.concat([truncateToHalf(plainPhoto), END_OF_IMAGE]);
+
+    await expect(preparePhoto(upload)).rejects.toMatchObject({ code: 'image_unreadable' });
   });
 
   it('converts a single-channel JPEG to three equal channels', async () => {

@@ -1,8 +1,9 @@
 import { subtle } from 'node:crypto';
 import { LIMITS, type Size } from '@semblante/domain';
+import type { FailOnOptions } from 'sharp';
 import { HttpError } from '../http/HttpError';
 import { inTurn } from './pictureWork';
-import { encodeJpeg, openPicture, openRaster, toRaster, type Raster } from './raster';
+import { encodeJpeg, openImage, openRaster, toRaster, type Raster } from './raster';
 
 export interface PreparedPhoto extends Size {
   jpeg: Buffer;
@@ -15,8 +16,11 @@ export interface PreparedPhoto extends Size {
 
 const NO_LARGER = { fit: 'inside', withoutEnlargement: true } as const;
 
-// sharp's errors carry no code, only these words.
-function refusalOf(cause: Error): HttpError {
+/** libjpeg warnings for intact photos. Some Samsung cameras cause the first. */
+const HARMLESS_WARNING_PATTERN = /Invalid SOS parameters|extraneous bytes before marker/;
+
+// sharp's errors have no code, so this matches `cause.message`.
+function convertDecodeError(cause: Error): HttpError {
   if (cause.message.includes('exceeds pixel limit')) {
     return new HttpError('image_too_many_pixels', { limit: LIMITS.imagePixels });
   }
@@ -24,10 +28,14 @@ function refusalOf(cause: Error): HttpError {
   return new HttpError(unsupported ? 'image_unsupported' : 'image_unreadable', { cause });
 }
 
-async function decode(bytes: Buffer): Promise<Raster> {
+async function decodePhoto(bytes: Buffer, failOn: FailOnOptions = 'warning'): Promise<Raster> {
   const side = LIMITS.photoLongSide;
-  return toRaster(openPicture(bytes).resize(side, side, NO_LARGER)).catch((cause: Error) => {
-    throw refusalOf(cause);
+  const image = openImage(bytes, failOn).resize(side, side, NO_LARGER);
+  return toRaster(image).catch((cause: Error) => {
+    // Other warnings stay fatal, because libjpeg also reports missing pixel data as a warning.
+    const isRetryable = failOn === 'warning' && HARMLESS_WARNING_PATTERN.test(cause.message);
+    if (!isRetryable) throw convertDecodeError(cause);
+    return decodePhoto(bytes, 'error');
   });
 }
 
@@ -35,7 +43,7 @@ async function decode(bytes: Buffer): Promise<Raster> {
 export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   if (bytes.length === 0) throw new HttpError('image_empty');
   return inTurn(async () => {
-    const pixels = await decode(bytes);
+    const pixels = await decodePhoto(bytes);
     const jpeg = await encodeJpeg(pixels);
     const thumbnail = await openRaster(pixels)
       .resize(LIMITS.thumbnailLongSide, LIMITS.thumbnailLongSide, NO_LARGER)

@@ -1,5 +1,5 @@
 import { LIMITS, type Box, type Size } from '@semblante/domain';
-import sharp, { type Sharp } from 'sharp';
+import sharp, { type FailOnOptions, type Sharp } from 'sharp';
 
 // For the whole process: bytes from outside reach no decoder but these two.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -17,11 +17,11 @@ export interface Raster extends Size {
 export const openRaster = ({ data, width, height }: Raster): Sharp =>
   sharp(data, { raw: { width, height, channels: CHANNELS } });
 
-/** A JPEG or PNG, turned upright and made opaque. */
-export const openPicture = (bytes: Buffer): Sharp =>
-  sharp(bytes, { autoOrient: true, limitInputPixels: LIMITS.imagePixels }).flatten({
-    background: 'white',
-  });
+/** Opens a JPEG or PNG, applies its EXIF orientation and flattens its alpha channel onto white. */
+export function openImage(bytes: Buffer, failOn: FailOnOptions = 'warning'): Sharp {
+  const image = sharp(bytes, { autoOrient: true, failOn, limitInputPixels: LIMITS.imagePixels });
+  return image.flatten({ background: 'white' });
+}
 
 export async function toRaster(picture: Sharp): Promise<Raster> {
   const { data, info } = await picture

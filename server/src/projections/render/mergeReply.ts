@@ -1,5 +1,5 @@
 import type { Size } from '@semblante/domain';
-import { openPicture, toRaster, type Raster } from '../../pictures/raster';
+import { openImage, toRaster, type Raster } from '../../pictures/raster';
 import { ModelError } from '../ModelError';
 import { align, undoDrift } from './align';
 import type { FaceCrop } from './faceCrop';
@@ -13,7 +13,7 @@ const MIN_CONTRAST_RATIO = 0.1;
 
 async function decodeOutput(bytes: Buffer, { width, height }: Size): Promise<Raster> {
   try {
-    return await toRaster(openPicture(bytes).resize(width, height, { fit: 'fill' }));
+    return await toRaster(openImage(bytes).resize(width, height, { fit: 'fill' }));
   } catch {
     throw new ModelError('UNREADABLE_PICTURE');
   }
