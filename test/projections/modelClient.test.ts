@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import { LIMITS } from '@semblante/domain';
-import { createAuthority, type Authority } from '../../dev/tls';
+import { createAuthority, type Authority, type KeyPair } from '../../dev/tls';
 import { createImageEditsModel } from '../../server/src/projections/imageEditsModel';
 import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
 import { answer, json, startEndpoint, type Answer } from '../support/loopback';
@@ -18,16 +18,14 @@ const REQUEST: ModelRequest = {
 };
 
 let authority: Authority;
+let keyPair: KeyPair;
 beforeAll(async () => {
   authority = await createAuthority();
+  keyPair = await authority.issue();
 });
 
 async function startModelServer(handler: Answer, { path = '', apiKey = '' } = {}) {
-  const {
-    origin,
-    heard: requests,
-    sockets,
-  } = await startEndpoint(await authority.issue(), handler);
+  const { origin, heard: requests, sockets } = await startEndpoint(keyPair, handler);
   const settings = { url: origin + path, name: 'clinic-model', apiKey, ca: authority.ca };
   return { model: createImageEditsModel(settings), requests, sockets };
 }

@@ -22,13 +22,26 @@ async function rejectAccountEmail({ to }: Mail) {
   if (to === account.email) throw new Error(`550 <${to}>: recipient rejected`);
 }
 
+/** Makes the retry of every failed job due immediately. */
+async function skipRetryBackoff() {
+  const { db } = stack;
+  const failedJobIds = await db('graphile_worker.jobs').whereNotNull('last_error').pluck('id');
+  if (failedJobIds.length === 0) return;
+  await db.raw('select graphile_worker.reschedule_jobs(?::bigint[], now())', [failedJobIds]);
+  // Adding an unrelated job notifies the idle workers, which otherwise poll every 2 s.
+  await enqueue(db, 'expire_rows');
+}
+
 it('a reset code is mailed again after an SMTP failure, and is valid', async () => {
   account = await createTestAccount(stack);
   const { email } = account;
   mockMailer.send.mockImplementationOnce(rejectAccountEmail);
 
   await account.post('/auth/password-reset', { email });
-  await waitUntil(() => expect(mockMailer.send).toHaveBeenCalledTimes(2));
+  await waitUntil(async () => {
+    await skipRetryBackoff();
+    expect(mockMailer.send).toHaveBeenCalledTimes(2);
+  });
 
   const [retriedMail] = mockMailer.send.mock.lastCall!;
   const reset = { email, code: extractResetCode(retriedMail), password: 'a new password' };
