@@ -1,4 +1,6 @@
-import { between, distance, type Point } from '../face';
+// Imported directly, because each re-export adds a getter call to these hot loops.
+import { between, distance } from '../face/geometry';
+import type { Point } from '../face/shapes';
 
 // In pupil distances.
 const MARGIN = 0.01;
