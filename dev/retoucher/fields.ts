@@ -6,13 +6,13 @@ import {
   type Point,
   type ZoneCode,
 } from '@semblante/domain';
-import { eachRow } from '../../server/src/pictures/pictureWork';
-import { distanceGrid } from '../../server/src/projections/render/distanceGrid';
+import { computeDistanceGrid } from '../../server/src/projections/render/distanceGrid';
 import { faded, GRID_SIDE, gridOf, type Grid } from '../../server/src/projections/render/grid';
 import { ZONE_MARGIN } from '../../server/src/projections/render/zoneMasks';
 import type { Anatomy } from './anatomy';
 import { blurred } from './blurred';
 import { amountsOf, type Amounts } from './effects';
+import { forEachRow } from './forEachRow';
 
 /** What happens to each cell: how far it moves, how much of its lines go, how it is relit. */
 export type Fields = Record<'moveX' | 'moveY' | 'fine' | 'folds' | 'light', Grid>;
@@ -51,17 +51,17 @@ function createFalloffGrid(zoneCode: ZoneCode, anatomy: Anatomy): Grid {
   });
 }
 
-async function highlightOf(code: ZoneCode, toZone: Grid, anatomy: Anatomy): Promise<Grid> {
+function createHighlightGrid(code: ZoneCode, zoneDistances: Grid, anatomy: Anatomy): Grid {
   const { contours, unit } = anatomy;
-  if (code !== 'nose') return blurred(faded(toZone, 0, 0.04 * unit), HIGHLIGHT_BLUR * unit);
-  return faded(await distanceGrid([contours.noseBridge], unit), 0, BRIDGE_REACH * unit);
+  if (code !== 'nose') return blurred(faded(zoneDistances, 0, 0.04 * unit), HIGHLIGHT_BLUR * unit);
+  return faded(computeDistanceGrid([contours.noseBridge], unit), 0, BRIDGE_REACH * unit);
 }
 
-/** Down for the lower lip and up for the upper, growing from nothing at the mouth's opening. */
-async function lipSwell({ contours, unit }: Anatomy): Promise<Grid> {
+/** Vertical displacement: positive for the lower lip, negative for the upper, 0 between them. */
+function createLipDisplacementGrid({ contours, unit }: Anatomy): Grid {
   const { upperLipTop, upperLipBottom, lowerLipTop } = contours;
   const opening = [upperLipTop[0], ...upperLipBottom, upperLipTop[10], ...lowerLipTop.toReversed()];
-  const { side, values } = await distanceGrid([opening], unit / 2);
+  const { side, values } = computeDistanceGrid([opening], unit / 2);
   const thickness = LIP_THICKNESS * unit;
   return gridOf(side, cell => {
     const downward = ((values[cell + side] - values[cell - side]) * side) / 2 || 0;
@@ -77,18 +77,18 @@ async function addZone(
 ): Promise<void> {
   const { zones, unit, across } = anatomy;
   const side = GRID_SIDE;
-  const toZone = await distanceGrid([zones[code]], 2 * ZONE_MARGIN * unit);
-  const reach = faded(toZone, 0.02 * unit, ZONE_MARGIN * unit).values;
-  const lines = faded(toZone, 0, LINE_REACH * unit).values;
-  const highlight = (await highlightOf(code, toZone, anatomy)).values;
+  const zoneDistances = computeDistanceGrid([zones[code]], 2 * ZONE_MARGIN * unit);
+  const reach = faded(zoneDistances, 0.02 * unit, ZONE_MARGIN * unit).values;
+  const lines = faded(zoneDistances, 0, LINE_REACH * unit).values;
+  const highlight = createHighlightGrid(code, zoneDistances, anatomy).values;
   const falloff = createFalloffGrid(code, anatomy).values;
-  const swelling = swell ? (await lipSwell(anatomy)).values : null;
+  const swelling = swell ? createLipDisplacementGrid(anatomy).values : null;
   const leftward = ZONES[code].side === 'right' ? -outward : outward;
   const moveX = leftward * across.x + up * across.y;
   const moveY = leftward * across.y - up * across.x;
   const drop = Math.round(SHADE_DROP * unit * side) * side;
 
-  await eachRow(0, side, y => {
+  await forEachRow(side, y => {
     for (let cell = y * side; cell < (y + 1) * side; cell += 1) {
       if (reach[cell] === 0) continue;
       const displacementWeight = reach[cell] * falloff[cell];

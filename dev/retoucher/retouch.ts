@@ -1,4 +1,4 @@
-import { inTurn } from '../../server/src/pictures/pictureWork';
+import { enqueueImageTask } from '../../server/src/pictures/imageQueue';
 import { openImage, openRaster, toRaster } from '../../server/src/pictures/raster';
 import type { ModelRequest } from '../../server/src/projections/ProjectionModel';
 import { anatomyOf } from './anatomy';
@@ -10,7 +10,7 @@ import { warp } from './warp';
 export async function retouch(request: ModelRequest): Promise<Buffer | null> {
   const anatomy = anatomyOf(request.face);
   if (!anatomy) return null;
-  return inTurn(async () => {
+  return enqueueImageTask(async () => {
     const photo = await toRaster(openImage(request.picture));
     const fields = await fieldsFor(anatomy, request.choices, request.seed);
     await treatSkin(photo, anatomy, fields);

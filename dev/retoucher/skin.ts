@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import { eachRow } from '../../server/src/pictures/pictureWork';
 import { CHANNELS, openRaster, toRaster, type Raster } from '../../server/src/pictures/raster';
-import { distanceGrid } from '../../server/src/projections/render/distanceGrid';
+import { computeDistanceGrid } from '../../server/src/projections/render/distanceGrid';
 import {
   channelGrids,
   faded,
@@ -12,6 +11,7 @@ import {
 import type { Anatomy } from './anatomy';
 import { blurred } from './blurred';
 import type { Fields } from './fields';
+import { forEachRow } from './forEachRow';
 
 // Each is the band between two blurs, in pupil distances. Pores are finer than both, so they stay.
 const FINE_LINES = { from: 0.005, to: 0.03 };
@@ -26,7 +26,7 @@ const favouringShadows = (lift: number): number => (lift < 0 ? lift * HIGHLIGHT_
 const product = (a: Grid, b: Grid): Grid => gridOf(a.side, cell => a.values[cell] * b.values[cell]);
 
 /** 1 on the face and under the chin, and 0 on eyes, brows, nostrils and lips. */
-async function bareSkin({ contours, zones, unit }: Anatomy): Promise<Grid> {
+function createSkinMask({ contours, zones, unit }: Anatomy): Grid {
   const features = [
     contours.leftEye,
     contours.rightEye,
@@ -35,10 +35,13 @@ async function bareSkin({ contours, zones, unit }: Anatomy): Promise<Grid> {
     contours.noseBottom,
     zones.lips,
   ];
-  const toFeature = await distanceGrid(features, 0.1 * unit);
-  const toFace = await distanceGrid([contours.oval, zones.forehead, zones.submental], 0.1 * unit);
-  const face = faded(blurred(faded(toFace, 0, 0.03 * unit), 0.04 * unit), 1, 0.6);
-  return product(faded(toFeature, 0.08 * unit, 0.025 * unit), face);
+  const featureDistances = computeDistanceGrid(features, 0.1 * unit);
+  const faceDistances = computeDistanceGrid(
+    [contours.oval, zones.forehead, zones.submental],
+    0.1 * unit,
+  );
+  const face = faded(blurred(faded(faceDistances, 0, 0.03 * unit), 0.04 * unit), 1, 0.6);
+  return product(faded(featureDistances, 0.08 * unit, 0.025 * unit), face);
 }
 
 /** The skin's colour around each cell, which neither hair nor wall bleeds into. */
@@ -63,7 +66,7 @@ export async function treatSkin(photo: Raster, anatomy: Anatomy, fields: Fields)
   const poreless = (await softened(FINE_LINES.from)).data;
   const lineless = (await softened(FOLDS.from)).data;
   const colours = await channelGrids(photo);
-  const skin = await bareSkin(anatomy);
+  const skin = createSkinMask(anatomy);
   const rowsOf = (grids: Grid[]): ((y: number) => Float32Array[]) => {
     const readers = grids.map(grid => stretchedRows(grid, side));
     return y => readers.map(read => read(y));
@@ -72,7 +75,7 @@ export async function treatSkin(photo: Raster, anatomy: Anatomy, fields: Fields)
   const wideTones = rowsOf(await skinTones(colours, skin, FOLDS.to * anatomy.unit));
   const amounts = rowsOf([product(fields.fine, skin), product(fields.folds, skin), fields.light]);
 
-  await eachRow(0, side, y => {
+  await forEachRow(side, y => {
     const [fine, folds, light] = amounts(y);
     let near: Float32Array[] | undefined;
     let wide: Float32Array[] | undefined;

@@ -1,7 +1,7 @@
-import { eachRow } from '../../server/src/pictures/pictureWork';
 import { CHANNELS, type Raster } from '../../server/src/pictures/raster';
 import { stretchedRows } from '../../server/src/projections/render/grid';
 import type { Fields } from './fields';
+import { forEachRow } from './forEachRow';
 
 const { floor } = Math;
 
@@ -19,7 +19,7 @@ export async function warp(photo: Raster, { moveX, moveY }: Fields): Promise<Ras
   const along = (at: number, t: number): number =>
     curve(data[at - step], data[at], data[at + step], data[at + 2 * step], t);
 
-  await eachRow(0, side, y => {
+  await forEachRow(side, y => {
     const movesX = rowX(y);
     const movesY = rowY(y);
     for (let x = 0; x < side; x += 1) {

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { Mailer } from './mail/Mailer';
 import type { MediaStore } from './media/MediaStore';
 import type { ProjectionModel } from './projections/ProjectionModel';
+import type { WorkerPool } from './projections/render/workerPool';
 
 /** Everything the server is handed. Only entry points choose the implementations. */
 export interface Dependencies {
@@ -10,6 +11,7 @@ export interface Dependencies {
   media: MediaStore;
   mailer: Mailer;
   model: ProjectionModel;
+  workerPool: WorkerPool;
   logger: Logger;
   /** Signs access tokens and keys the hashes of reset codes. */
   tokenSecret: string;

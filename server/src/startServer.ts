@@ -8,6 +8,7 @@ import { connectDatabase, connectionOptions } from './database/connection';
 import { migrate } from './database/migrate';
 import type { Dependencies } from './dependencies';
 import { startJobs } from './jobs/startJobs';
+import { createWorkerPool } from './projections/render/workerPool';
 import { createListener, type ListenerOptions } from './tls/listener';
 
 const DEFAULTS = { accessTokenSeconds: 15 * 60, generationMs: LIMITS.generationMs };
@@ -19,7 +20,7 @@ type Defaulted = keyof typeof DEFAULTS;
 export interface ServerOptions
   extends
     ListenerOptions,
-    Omit<Dependencies, 'db' | Defaulted>,
+    Omit<Dependencies, 'db' | 'workerPool' | Defaulted>,
     Partial<Pick<Dependencies, Defaulted>> {
   databaseUrl: string;
   privateCa?: string;
@@ -57,12 +58,14 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   );
   const connection = connectionOptions(databaseUrl, privateCa);
   const db = connectDatabase(connection, services.logger);
-  const dependencies = { ...services, db };
+  const workerPool = createWorkerPool();
+  const dependencies = { ...services, db, workerPool };
   let jobs: Awaited<ReturnType<typeof startJobs>> | undefined;
   let closed: Promise<void> | undefined;
 
   async function close(): Promise<void> {
     await listener.close();
+    await workerPool.close();
     await jobs?.stop();
     await db.destroy();
   }

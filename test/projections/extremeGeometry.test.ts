@@ -3,12 +3,16 @@ import {
   renderProjection,
   type RenderOrder,
 } from '../../server/src/projections/render/renderProjection';
+import { createWorkerPool } from '../../server/src/projections/render/workerPool';
 import { setUpMockModel } from '../support/mockModel';
 import { loadSamplePhoto } from '../support/samplePatient';
 import { decodeImage } from './support/pixels';
 
 const LIP_FILLER = { zoneCode: 'lips', procedureCode: 'lipFiller' } as const;
 const CENTER = { x: 0.5, y: 0.5 };
+
+const workerPool = createWorkerPool();
+afterAll(() => workerPool.close());
 
 interface Scenario {
   name: string;
@@ -50,7 +54,11 @@ it.each<Scenario>([
       ...fields,
     };
 
-    const result = await renderProjection(model, order, new AbortController().signal);
+    const result = await renderProjection(
+      { model, workerPool },
+      order,
+      new AbortController().signal,
+    );
 
     expect(await sharp(result?.image).metadata()).toMatchObject(size);
   },

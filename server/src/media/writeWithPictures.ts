@@ -17,7 +17,7 @@ const TIME_TO_KEEP = '2 minutes';
 export async function writeWithPictures<Name extends string, Result>(
   deps: Dependencies,
   practitionerId: string,
-  pictures: Record<Name, Buffer>,
+  pictures: Record<Name, Uint8Array>,
   work: (write: AccountWrite, keep: (name: Name) => Promise<string>) => Promise<Result>,
 ): Promise<Result> {
   const { db, media, logger } = deps;

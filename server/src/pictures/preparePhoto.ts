@@ -2,7 +2,7 @@ import { subtle } from 'node:crypto';
 import { LIMITS, type Size } from '@semblante/domain';
 import type { FailOnOptions } from 'sharp';
 import { HttpError } from '../http/HttpError';
-import { inTurn } from './pictureWork';
+import { enqueueImageTask } from './imageQueue';
 import { encodeJpeg, openImage, openRaster, toRaster, type Raster } from './raster';
 
 export interface PreparedPhoto extends Size {
@@ -42,7 +42,7 @@ async function decodePhoto(bytes: Buffer, failOn: FailOnOptions = 'warning'): Pr
 /** Re-encodes `bytes` for storage: upright, sRGB, within `LIMITS.photoLongSide`, without metadata. */
 export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   if (bytes.length === 0) throw new HttpError('image_empty');
-  return inTurn(async () => {
+  return enqueueImageTask(async () => {
     const pixels = await decodePhoto(bytes);
     const jpeg = await encodeJpeg(pixels);
     const thumbnail = await openRaster(pixels)

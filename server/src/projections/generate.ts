@@ -6,11 +6,8 @@ import { HttpError } from '../http/HttpError';
 import { preparePhoto } from '../pictures/preparePhoto';
 import { claimGeneration, type Generation } from './claimGeneration';
 import { recordFailure, settleSession } from './ledger';
-import {
-  renderProjection,
-  type ProjectionPictures,
-  type RenderOrder,
-} from './render/renderProjection';
+import type { ProjectionImages } from './render/composeProjection';
+import { renderProjection, type RenderOrder } from './render/renderProjection';
 import { storeProjection } from './storeProjection';
 
 /** In one process. Each holds its decoded photo for as long as the model takes. */
@@ -18,9 +15,9 @@ const MOST_RUNNING = 32;
 let running = 0;
 
 async function renderInTime(
-  { model, generationMs, logger }: Dependencies,
+  { model, workerPool, generationMs, logger }: Dependencies,
   order: RenderOrder,
-): Promise<ProjectionPictures | ErrorCode> {
+): Promise<ProjectionImages | ErrorCode> {
   if (running >= MOST_RUNNING) throw new HttpError('unavailable', { limit: MOST_RUNNING });
   const deadline = new AbortController();
   const { signal } = deadline;
@@ -28,7 +25,10 @@ async function renderInTime(
   const timeUp = once(signal, 'abort').then((): ErrorCode => 'generation_timeout');
   running += 1;
   try {
-    const result = await Promise.race([renderProjection(model, order, signal), timeUp]);
+    const result = await Promise.race([
+      renderProjection({ model, workerPool }, order, signal),
+      timeUp,
+    ]);
     return result ?? 'generation_refused';
   } catch (err) {
     if (signal.aborted) return 'generation_timeout';

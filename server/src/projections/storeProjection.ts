@@ -8,7 +8,7 @@ import { requireSession } from '../sessions/guards';
 import { replaceSelections } from '../sessions/selections';
 import type { Generation } from './claimGeneration';
 import { settleSession } from './ledger';
-import type { ProjectionPictures } from './render/renderProjection';
+import type { ProjectionImages } from './render/composeProjection';
 
 /**
  * Stores `images` with the photo and selections that they were generated from. The guards run
@@ -18,7 +18,7 @@ export function storeProjection(
   deps: Dependencies,
   { id, practitionerId, sessionId, selections, faceBox, contours }: Generation,
   { jpeg, thumbnail, photoHash, width, height }: PreparedPhoto,
-  images: ProjectionPictures,
+  images: ProjectionImages,
 ): Promise<void> {
   const files = { ...images, photo: jpeg, thumbnail };
   return writeWithPictures(deps, practitionerId, files, async (write, storeImage) => {

@@ -1,4 +1,3 @@
-import { eachRow } from '../../pictures/pictureWork';
 import { averaged, gridOf, samplerOf, type Grid } from './grid';
 import { LeastSquares } from './LeastSquares';
 
@@ -54,11 +53,11 @@ function detailOf(grid: Grid): Grid {
 }
 
 /** One Gauss-Newton step: the residual x and y shift, then x and y scale, all in cells. */
-async function solveAlignmentStep(input: Grid, output: Grid, anchor: Grid): Promise<number[]> {
+function solveAlignmentStep(input: Grid, output: Grid, anchor: Grid): number[] {
   const { side, values } = input;
   const fit = new LeastSquares(5);
   const { features } = fit;
-  await eachRow(1, side - 1, y => {
+  for (let y = 1; y < side - 1; y += 1) {
     for (let x = 1, cell = y * side + 1; x < side - 1; x += 1, cell += 1) {
       const gradientX = (values[cell + 1] - values[cell - 1]) / 2;
       const gradientY = (values[cell + side] - values[cell - side]) / 2;
@@ -74,20 +73,18 @@ async function solveAlignmentStep(input: Grid, output: Grid, anchor: Grid): Prom
       features[4] = values[cell];
       fit.add(difference, weight);
     }
-  });
+  }
   return fit.solve(0.01).slice(0, 4);
 }
 
-/** From coarse to fine: each size starts from what the one half as large found. */
-async function measureDrift(sent: Grid, reply: Grid, anchor: Grid): Promise<Drift> {
-  const { side } = sent;
+/** Coarse-to-fine search: each resolution starts from the drift measured at half its `side`. */
+function measureDrift(input: Grid, output: Grid, anchor: Grid): Drift {
+  const { side } = input;
   let drift =
-    side > COARSEST_SIDE
-      ? await measureDrift(halved(sent), halved(reply), halved(anchor))
-      : NO_DRIFT;
-  const [sentDetail, replyDetail] = [sent, reply].map(detailOf);
+    side > COARSEST_SIDE ? measureDrift(halved(input), halved(output), halved(anchor)) : NO_DRIFT;
+  const [inputDetail, outputDetail] = [input, output].map(detailOf);
   for (let step = 0; step < MOST_STEPS; step += 1) {
-    const cells = await solveAlignmentStep(sentDetail, undoDrift(replyDetail, drift), anchor);
+    const cells = solveAlignmentStep(inputDetail, undoDrift(outputDetail, drift), anchor);
     const [shiftX, shiftY, growX, growY] = cells.map(count => count / side);
     drift = {
       shiftX: drift.shiftX - shiftX * drift.scaleX,
@@ -113,13 +110,13 @@ function likeness(sent: Grid, reply: Grid, anchor: Grid): number {
   return shared / total;
 }
 
-/** Takes brightness grids. Null when no shift and scale make the reply the same face. */
-export async function align(sent: Grid, reply: Grid, anchor: Grid): Promise<Drift | null> {
-  const drift = await measureDrift(sent, reply, anchor);
-  const lined = undoDrift(detailOf(halved(reply)), drift);
+/** `input` and `output` are luma grids. Returns null if no shift and scale makes them match. */
+export function findAlignment(input: Grid, output: Grid, anchor: Grid): Drift | null {
+  const drift = measureDrift(input, output, anchor);
+  const alignedOutput = undoDrift(detailOf(halved(output)), drift);
   const matches =
     [drift.shiftX, drift.shiftY].every(shift => Math.abs(shift) <= MOST_SHIFT) &&
     [drift.scaleX, drift.scaleY].every(scale => Math.abs(scale - 1) <= MOST_ZOOM) &&
-    likeness(detailOf(halved(sent)), lined, halved(anchor)) >= LEAST_LIKENESS;
+    likeness(detailOf(halved(input)), alignedOutput, halved(anchor)) >= LEAST_LIKENESS;
   return matches ? drift : null;
 }

@@ -1,5 +1,4 @@
 import type { Point } from '@semblante/domain';
-import { eachRow } from '../../pictures/pictureWork';
 import { GRID_SIDE, type Grid } from './grid';
 
 const { ceil, floor, max, min, sqrt } = Math;
@@ -29,19 +28,21 @@ function measureNear({ side, values }: Grid, [from, to]: Edge, y: number, reach:
   }
 }
 
-/** How far each cell is from the nearest outline: 0 inside one, `reach` at most. All in fractions. */
-export async function distanceGrid(outlines: readonly Point[][], reach: number): Promise<Grid> {
+/** Each cell's normalized distance to the nearest of `outlines`: 0 inside, up to `maxDistance`. */
+export function computeDistanceGrid(outlines: readonly Point[][], maxDistance: number): Grid {
   const side = GRID_SIDE;
-  const grid = { side, values: new Float32Array(side * side).fill(reach) };
-  const cells = reach * side;
+  const grid = { side, values: new Float32Array(side * side).fill(maxDistance) };
+  const maxCellDistance = maxDistance * side;
   for (const outline of outlines) {
     const corners = outline.map(({ x, y }) => ({ x: x * side - 0.5, y: y * side - 0.5 }));
     const edges = corners.map((from, i): Edge => [from, corners[(i + 1) % corners.length]]);
     const rows = corners.map(({ y }) => y);
-    await eachRow(max(0, ceil(min(...rows) - cells)), min(side, max(...rows) + cells), y => {
+    const startRow = max(0, ceil(min(...rows) - maxCellDistance));
+    const endRow = min(side, max(...rows) + maxCellDistance);
+    for (let y = startRow; y < endRow; y += 1) {
       fillInside(grid, edges, y);
-      for (const edge of edges) measureNear(grid, edge, y, cells);
-    });
+      for (const edge of edges) measureNear(grid, edge, y, maxCellDistance);
+    }
   }
   return grid;
 }

@@ -1,4 +1,3 @@
-import { eachRow } from '../../pictures/pictureWork';
 import { CHANNELS } from '../../pictures/raster';
 import type { Grid } from './grid';
 import { LeastSquares } from './LeastSquares';
@@ -38,19 +37,18 @@ function getDotProduct(coefficients: number[], features: Float64Array): number {
 }
 
 /** Iteratively reweighted least squares, from `output[channel]` to `expected`. */
-async function fitChannel(
+function fitChannel(
   expected: Grid,
   output: Grid[],
   channel: number,
   { side, values: weights }: Grid,
-): Promise<ColourCorrection> {
+): ColourCorrection {
   const [red, green, blue] = output.map(grid => grid.values);
   let coefficients: number[] = [];
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
     const fit = new LeastSquares(COEFFICIENT_COUNT);
     const { features } = fit;
-    await eachRow(0, side / SAMPLE_STRIDE, sampleRow => {
-      const row = sampleRow * SAMPLE_STRIDE;
+    for (let row = 0; row < side; row += SAMPLE_STRIDE) {
       for (let column = 0; column < side; column += SAMPLE_STRIDE) {
         const cell = row * side + column;
         // NaN, which marks a cell outside the output image, fails the second comparison.
@@ -68,7 +66,7 @@ async function fitChannel(
         const residual = iteration === 0 ? 0 : difference - getDotProduct(coefficients, features);
         fit.add(difference, weights[cell] / (1 + (residual * residual) / OUTLIER_RESIDUAL ** 2));
       }
-    });
+    }
     coefficients = fit.solve(DAMPING);
   }
   const [redWeight, greenWeight, blueWeight, constant, xWeight, yWeight] = coefficients;
@@ -84,18 +82,16 @@ export function fitColourCorrections(
   input: Grid[],
   output: Grid[],
   weights: Grid,
-): Promise<ColourCorrection[]> {
-  return Promise.all(
-    input.map((expected, channel) => fitChannel(expected, output, channel, weights)),
-  );
+): ColourCorrection[] {
+  return input.map((expected, channel) => fitChannel(expected, output, channel, weights));
 }
 
 /** Returns a corrected copy of `patch`. `cropSide` is in pixels of the photo. */
-export async function applyColourCorrections(
+export function applyColourCorrections(
   patch: Patch,
   cropSide: number,
   corrections: ColourCorrection[],
-): Promise<Patch> {
+): Patch {
   const corrected = new Uint8ClampedArray(patch.data.length);
 
   function correctRow(row: number, channel: number): void {
@@ -117,8 +113,8 @@ export async function applyColourCorrections(
     }
   }
 
-  await eachRow(0, patch.height, row => {
+  for (let row = 0; row < patch.height; row += 1) {
     for (let channel = 0; channel < corrections.length; channel += 1) correctRow(row, channel);
-  });
+  }
   return { ...patch, data: Buffer.from(corrected.buffer) };
 }

@@ -1,12 +1,12 @@
 import type { Size } from '@semblante/domain';
 import { openImage, toRaster, type Raster } from '../../pictures/raster';
 import { ModelError } from '../ModelError';
-import { align, undoDrift } from './align';
+import { findAlignment, undoDrift } from './align';
 import type { FaceCrop } from './faceCrop';
 import { brightnessOf, channelGrids, type Grid } from './grid';
 import { applyColourCorrections, fitColourCorrections } from './matchColour';
 import { blendPatch, extractPatch } from './patch';
-import { zoneMasks } from './zoneMasks';
+import { createZoneMasks } from './zoneMasks';
 
 /** An output with less than this fraction of the input's contrast is blank. */
 const MIN_CONTRAST_RATIO = 0.1;
@@ -42,25 +42,28 @@ export async function mergeReply(
   outputBytes: Buffer,
 ): Promise<Raster | null> {
   const output = await decodeOutput(outputBytes, input);
-  const inputChannels = await channelGrids(input);
+  // sharp resizes on the libuv thread pool while this thread computes `masks`.
+  const [inputChannels, outputChannels, masks] = await Promise.all([
+    channelGrids(input),
+    channelGrids(output),
+    createZoneMasks(crop),
+  ]);
   const inputLuma = brightnessOf(inputChannels);
-  const outputChannels = await channelGrids(output);
   const outputLuma = brightnessOf(outputChannels);
   if (measureContrast(outputLuma) < MIN_CONTRAST_RATIO * measureContrast(inputLuma)) {
     throw new ModelError('BLANK_PICTURE');
   }
 
-  const masks = await zoneMasks(crop);
-  const drift = await align(inputLuma, outputLuma, masks.anchor);
+  const drift = findAlignment(inputLuma, outputLuma, masks.anchor);
   if (!drift) return null;
   const alignedChannels = outputChannels.map(channel => undoDrift(channel, drift));
-  const corrections = await fitColourCorrections(inputChannels, alignedChannels, masks.ring);
+  const corrections = fitColourCorrections(inputChannels, alignedChannels, masks.ring);
 
   const patch = await extractPatch(output, drift, masks.blend, crop.area, photo);
   const merged = { ...photo, data: Buffer.from(photo.data) };
   if (patch) {
-    const correctedPatch = await applyColourCorrections(patch, crop.area.width, corrections);
-    await blendPatch(merged, correctedPatch, masks.blend, crop.area);
+    const correctedPatch = applyColourCorrections(patch, crop.area.width, corrections);
+    blendPatch(merged, correctedPatch, masks.blend, crop.area);
   }
   return merged;
 }

@@ -1,5 +1,4 @@
 import type { Box, Size } from '@semblante/domain';
-import { eachRow } from '../../pictures/pictureWork';
 import { CHANNELS, openRaster, toRaster, type Raster } from '../../pictures/raster';
 import type { Drift } from './align';
 import { stretchedRows, type Grid } from './grid';
@@ -80,7 +79,7 @@ export async function extractPatch(
 }
 
 /** Blends `patch` into `photo` in place, with `mask` as its alpha channel. */
-export function blendPatch(photo: Raster, patch: Patch, mask: Grid, cropArea: Box): Promise<void> {
+export function blendPatch(photo: Raster, patch: Patch, mask: Grid, cropArea: Box): void {
   const channelCount = CHANNELS;
   const source = patch.data;
   const target = new Uint8ClampedArray(photo.data.buffer, photo.data.byteOffset, photo.data.length);
@@ -88,7 +87,7 @@ export function blendPatch(photo: Raster, patch: Patch, mask: Grid, cropArea: Bo
   const left = cropArea.x + patch.x;
   const top = cropArea.y + patch.y;
 
-  return eachRow(0, patch.height, row => {
+  for (let row = 0; row < patch.height; row += 1) {
     const maskRow = getMaskRow(patch.y + row);
     for (let column = 0; column < patch.width; column += 1) {
       const alpha = maskRow[patch.x + column];
@@ -100,5 +99,5 @@ export function blendPatch(photo: Raster, patch: Patch, mask: Grid, cropArea: Bo
         target[targetIndex + channel] += difference * alpha;
       }
     }
-  });
+  }
 }

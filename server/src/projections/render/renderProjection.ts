@@ -1,15 +1,14 @@
 import { randomInt } from 'node:crypto';
 import type { Language, ProjectionRequest } from '@semblante/domain';
-import { inTurn } from '../../pictures/pictureWork';
-import { cutOut, encodeJpeg, openRaster, toRaster, type Raster } from '../../pictures/raster';
-import type { ProjectionModel } from '../ProjectionModel';
+import type { Dependencies } from '../../dependencies';
+import { enqueueImageTask } from '../../pictures/imageQueue';
+import { cutOut, openRaster, toRaster, type Raster } from '../../pictures/raster';
+import { ModelError } from '../ModelError';
 import { promptFor } from '../prompt';
-import { drawComparison } from './comparison';
+import type { ProjectionImages } from './composeProjection';
 import { planCrop } from './faceCrop';
-import { mergeReply } from './mergeReply';
-import { stampWatermark } from './watermark';
 
-const SEEDS = 2 ** 31;
+const SEED_LIMIT = 2 ** 31;
 
 export interface RenderOrder extends Pick<
   ProjectionRequest,
@@ -19,42 +18,38 @@ export interface RenderOrder extends Pick<
   language: Language;
 }
 
-/** JPEGs, both watermarked. */
-export interface ProjectionPictures {
-  image: Buffer;
-  comparison: Buffer;
-}
-
-/** Null when the model declines, or answers with something other than this face. */
+/** Returns null if `model` refuses the request or its output shows a different face. */
 export async function renderProjection(
-  model: ProjectionModel,
+  { model, workerPool }: Pick<Dependencies, 'model' | 'workerPool'>,
   { photo, selections, faceBox, contours, language }: RenderOrder,
   signal: AbortSignal,
-): Promise<ProjectionPictures | null> {
+): Promise<ProjectionImages | null> {
   const face = { width: photo.width, height: photo.height, faceBox, contours };
   const crop = planCrop(face, selections);
-  const { sent, picture } = await inTurn(async () => {
+  const { modelInput, png } = await enqueueImageTask(async () => {
     signal.throwIfAborted();
-    const cut = await toRaster(cutOut(photo, crop.area, crop.face, 'edge'));
-    return { sent: cut, picture: await openRaster(cut).png({ compressionLevel: 1 }).toBuffer() };
+    const raster = await toRaster(cutOut(photo, crop.area, crop.face, 'edge'));
+    const encoder = openRaster(raster).png({ compressionLevel: 0 });
+    return { modelInput: raster, png: await encoder.toBuffer() };
   });
 
-  const reply = await model.edit({
-    picture,
-    face: crop.face,
-    choices: selections,
-    prompt: promptFor(selections),
-    seed: randomInt(SEEDS),
-    signal,
-  });
-  if (!reply) return null;
+  const [modelOutput] = await Promise.all([
+    model.edit({
+      picture: png,
+      face: crop.face,
+      choices: selections,
+      prompt: promptFor(selections),
+      seed: randomInt(SEED_LIMIT),
+      signal,
+    }),
+    workerPool.preloadWorker(),
+  ]);
+  if (!modelOutput) return null;
 
-  return inTurn(async () => {
+  const result = await enqueueImageTask(() => {
     signal.throwIfAborted();
-    const after = await mergeReply(photo, crop, sent, reply);
-    if (!after) return null;
-    await stampWatermark(after, face, language);
-    const comparison = await drawComparison({ before: photo, after }, face, language);
-    return { image: await encodeJpeg(after), comparison: await encodeJpeg(comparison) };
+    return workerPool.composeProjection({ photo, face, crop, modelInput, modelOutput, language });
   });
+  if (result.status === 'modelError') throw new ModelError(result.code);
+  return result.status === 'ok' ? result.images : null;
 }

@@ -1,4 +1,4 @@
-import { distanceGrid } from './distanceGrid';
+import { computeDistanceGrid } from './distanceGrid';
 import type { FaceCrop } from './faceCrop';
 import { faded, GRID_SIDE, gridOf, type Grid } from './grid';
 
@@ -22,20 +22,20 @@ interface ZoneMasks {
   ring: Grid;
 }
 
-export async function zoneMasks(crop: FaceCrop): Promise<ZoneMasks> {
+export function createZoneMasks(crop: FaceCrop): ZoneMasks {
   const { outlines, wholeFace, pupilDistance: unit, face } = crop;
   const eyes = face.contours ? [face.contours.leftEye, face.contours.rightEye] : [];
-  const toZone = await distanceGrid(outlines, RING_END * unit);
-  const toEye = await distanceGrid(eyes, CELL_SPREAD + EYE_CLEARANCE * unit);
+  const zoneDistances = computeDistanceGrid(outlines, RING_END * unit);
+  const eyeDistances = computeDistanceGrid(eyes, CELL_SPREAD + EYE_CLEARANCE * unit);
 
   const fadeEnd = Math.max(ZONE_MARGIN * unit - CELL_SPREAD, (ZONE_MARGIN * unit) / 2);
-  const inZone = faded(toZone, FADE_START * unit, fadeEnd).values;
-  const offEye = faded(toEye, CELL_SPREAD + EYE_CLEARANCE * unit, CELL_SPREAD).values;
+  const inZone = faded(zoneDistances, FADE_START * unit, fadeEnd).values;
+  const offEye = faded(eyeDistances, CELL_SPREAD + EYE_CLEARANCE * unit, CELL_SPREAD).values;
   const blend = gridOf(GRID_SIDE, cell => inZone[cell] * offEye[cell]);
-  // Around a face's box there is only hair and wall, so the face itself is the reference.
+  // With `wholeFace`, only hair and background are outside the zone, so every cell is a reference.
   if (wholeFace) return { blend, anchor: gridOf(GRID_SIDE, () => 1), ring: blend };
 
-  const near = faded(toZone, ZONE_MARGIN * unit, RING_END * unit).values;
+  const near = faded(zoneDistances, ZONE_MARGIN * unit, RING_END * unit).values;
   const anchor = gridOf(GRID_SIDE, cell => (blend.values[cell] === 0 ? 1 : 0));
   return { blend, anchor, ring: gridOf(GRID_SIDE, cell => anchor.values[cell] * near[cell]) };
 }
