@@ -11,7 +11,6 @@ export interface Formats {
   degrees(angle: number): string;
   /** 0.5 is 50%. */
   percent(share: number): string;
-  number(value: number): string;
 }
 
 const HOME_TAGS: Record<Language, string> = { en: 'en-US', es: 'es', pt: 'pt-BR' };
@@ -33,6 +32,5 @@ export function createFormats(language: Language, deviceTags: readonly string[])
     // Adding zero turns a negative zero, which prints its sign, into a plain one.
     degrees: angle => `${number.format(Math.round(angle) + 0)}°`,
     percent: share => percent.format(share),
-    number: value => number.format(value),
   };
 }

@@ -84,8 +84,8 @@ export const forgetPatients =
   ({ freshness }: Scope, ids: string[]): Plan =>
   ({ queue }) => {
     ids.forEach(freshness.markDeleted);
-    const thwarted = filterByPatientIds(queue, ids).filter(change => !isDeletion(change));
-    return [giveUp(thwarted, 'gone'), dropDependentRecords(ids), dropPatients(ids)];
+    const unsentChanges = filterByPatientIds(queue, ids).filter(change => !isDeletion(change));
+    return [giveUp(unsentChanges, 'gone'), dropDependentRecords(ids), dropPatients(ids)];
   };
 
 /** Whether a 404 for `patientId` may mean that the create request has not arrived yet. */

@@ -8,7 +8,7 @@ import {
 import { checked } from '../failures';
 import { dropNotices } from '../notices/slice';
 import { cancelUploadsWithoutConsent, enqueueChange } from '../queue/plans';
-import { readyToAsk } from '../sync/ask';
+import { beginServerRead } from '../sync/beginServerRead';
 import { idsOf, rowsOfPatient } from '../table';
 import { workspaceThunk } from '../thunk';
 import { dropDependentRecords, lookUpPatient, receiveRows } from './cache';
@@ -47,20 +47,20 @@ export const removePatient = workspaceThunk((workspace, id: string) =>
 
 /** Brings a page of the server's matches into the cache, and gives the next page's cursor. */
 export const fetchPatientPage = workspaceThunk(async (workspace, q: string, cursor?: string) => {
-  const acceptRecord = await readyToAsk(workspace);
+  const acceptRecord = await beginServerRead(workspace);
   const { items, next } = await workspace.api.listPatients({ q, cursor, limit: PAGE_SIZE });
   await workspace.journal.absorb(receiveRows(items, acceptRecord));
   return next;
 });
 
 export const fetchSuggestions = workspaceThunk(async (workspace, text: string) => {
-  const acceptRecord = await readyToAsk(workspace);
+  const acceptRecord = await beginServerRead(workspace);
   await workspace.journal.absorb(
     receiveRows(await workspace.api.suggestPatients(text), acceptRecord),
   );
 });
 
 export const fetchPatient = workspaceThunk(async (workspace, id: string) => {
-  await readyToAsk(workspace);
+  await beginServerRead(workspace);
   await workspace.journal.absorb(await lookUpPatient(workspace, id));
 });

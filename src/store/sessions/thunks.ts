@@ -6,7 +6,7 @@ import { selectQueuedSave } from '../queue/selectors';
 import { dropChanges } from '../queue/slice';
 import type { RootState } from '../state';
 import { restoreSessions } from '../storage/restore';
-import { readyToAsk } from '../sync/ask';
+import { beginServerRead } from '../sync/beginServerRead';
 import { workspaceThunk } from '../thunk';
 import { receiveHistory } from './cache';
 import { latestOf, selectHistory, selectPatientIdOf, selectSession } from './selectors';
@@ -18,7 +18,7 @@ export const openStoredSessions = workspaceThunk(restoreSessions);
 export const fetchHistory = workspaceThunk(async (workspace, patientId: string) => {
   await restoreSessions(workspace, patientId);
   if (selectIsUnsent(workspace.journal.state(), patientId)) return;
-  const acceptRecord = await readyToAsk(workspace);
+  const acceptRecord = await beginServerRead(workspace);
   const history: Session[] = [];
   let cursor: string | undefined;
   do {
