@@ -36,9 +36,10 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>): ReactEl
         />
       }
     >
-      <ProfileFields control={form.control} />
       <EmailField control={form.control} name="email" />
       <PasswordField isNew control={form.control} name="password" label={t('account.password')} />
+      {/* Last, because an invalid profession takes no focus and so is not scrolled into view. */}
+      <ProfileFields control={form.control} />
       <Card>
         <ConsentBox
           label={t('account.consent')}

@@ -26,6 +26,21 @@ test('registering with an invalid email shows a field error', async ({ app }) =>
   await expect(app.getText('Enter an email like name@example.com.')).toBeVisible();
 });
 
+test('a missing profession shows its error within a short viewport', async ({ app, page }) => {
+  // The height that a phone leaves above its keyboard.
+  await page.setViewportSize({ width: 390, height: 500 });
+  await page.goto('/');
+  await app.getButton('Create account').click();
+  await app.getField('Full name').fill('Helena Prado');
+  await app.getField('Email').fill('helena@example.com');
+  await app.getField('Password').fill('coração12');
+  await app.getButton('Read the privacy terms').scrollIntoViewIfNeeded();
+
+  await submitRegistrationForm(app);
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+});
+
 test('signing in with an incorrect password shows a field error', async ({ app, account }) => {
   await app.submitSignInForm({ email: account.email, password: 'incorrect password' });
 
