@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '@semblante/domain';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { createPager } from '../store/patients/pager';
 import { matchesSelector } from '../store/patients/selectors';
@@ -15,6 +15,8 @@ interface PatientList {
   status: LoadStatus;
   hasMore: boolean;
   loadingMore: boolean;
+  /** True when a page failed to load, so `patients` may be missing rows. `refresh` retries. */
+  isIncomplete: boolean;
   loadMore(): void;
   refresh(): Promise<void>;
 }
@@ -52,34 +54,35 @@ function useServerPages(query: string, pages: number): Remote {
   return last?.search === search && last.pages === pages ? last.remote : 'loading';
 }
 
-/** The rows always come from the cache, in the server's order; the server's pages fill it. */
+/** Selects the rows that match `query` from the cache, which the server's pages populate. */
 export function usePatientList(query: string): PatientList {
   const dispatch = useAppDispatch();
-  const [shown, setShown] = useState({ query, pages: 1 });
-  if (shown.query !== query) setShown({ query, pages: 1 });
-  const size = shown.pages * PAGE_SIZE;
+  const [paging, setPaging] = useState({ query, pageCount: 1 });
+  if (paging.query !== query) setPaging({ query, pageCount: 1 });
+  const { pageCount } = paging;
+  const rowLimit = pageCount * PAGE_SIZE;
 
-  const remote = useServerPages(query, shown.pages);
-  // One beyond the page tells whether the cache has more.
-  const selectMatches = useMemo(() => matchesSelector(query, size + 1), [query, size]);
+  const serverStatus = useServerPages(query, pageCount);
+  // A row beyond `rowLimit` means that the cache has another page.
+  const selectMatches = useMemo(() => matchesSelector(query, rowLimit + 1), [query, rowLimit]);
   const matches = useAppSelector(selectMatches, shallowEqual);
-  const patients = useMemo(() => matches.slice(0, size), [matches, size]);
-
-  const isShort = patients.length < size;
-  const hasMore = matches.length > size || remote === 'more' || (remote !== 'complete' && !isShort);
-  const refresh = useCallback(() => dispatch(syncNow()), [dispatch]);
-  const loadMore = useCallback(() => {
-    if (hasMore) setShown({ query, pages: shown.pages + 1 });
-    else if (remote === 'failed') void refresh();
-  }, [hasMore, query, refresh, remote, shown.pages]);
+  const patients = useMemo(() => matches.slice(0, rowLimit), [matches, rowLimit]);
 
   const isEmpty = patients.length === 0;
+  const isLastPageFull = patients.length === rowLimit;
+  const isServerUnresolved = serverStatus === 'loading' || serverStatus === 'failed';
+  const hasMore =
+    matches.length > rowLimit || serverStatus === 'more' || (isServerUnresolved && isLastPageFull);
+
   return {
     patients,
-    status: isEmpty && (remote === 'loading' || remote === 'failed') ? remote : 'ready',
+    status: isEmpty && isServerUnresolved ? serverStatus : 'ready',
     hasMore,
-    loadingMore: remote === 'loading' && isShort && shown.pages > 1,
-    loadMore,
-    refresh,
+    loadingMore: serverStatus === 'loading' && !isLastPageFull && pageCount > 1,
+    isIncomplete: serverStatus === 'failed' && !isEmpty && !hasMore,
+    loadMore() {
+      if (hasMore) setPaging({ query, pageCount: pageCount + 1 });
+    },
+    refresh: () => dispatch(syncNow()),
   };
 }

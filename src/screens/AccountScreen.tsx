@@ -10,31 +10,32 @@ import { useAccount } from '../hooks/useAccount';
 import { useFormat } from '../hooks/useFormat';
 import type { ScreenProps } from '../types/navigation';
 
-export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement | null {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { practitioner } = useAccount();
   const signOut = useSignOut();
-  if (!practitioner) return null;
-  const { name, email, profession, lgpdConsentAt } = practitioner;
+  const consentAt = practitioner?.lgpdConsentAt;
 
   return (
     <TabScreen activeTab="Account" onSwitchTab={navigation.popToTop} title={t('account.title')}>
       <ScrollView contentContainerStyle={[layout.column, styles.content]}>
-        <Card>
-          <ListRow
-            leading={<Avatar name={name} />}
-            title={name}
-            detail={`${t(`account.professions.${profession}`)}\n${email}`}
-            onPress={() => navigation.navigate('Profile')}
-          />
-        </Card>
+        {practitioner && (
+          <Card>
+            <ListRow
+              leading={<Avatar name={practitioner.name} />}
+              title={practitioner.name}
+              detail={`${t(`account.professions.${practitioner.profession}`)}\n${practitioner.email}`}
+              onPress={() => navigation.navigate('Profile')}
+            />
+          </Card>
+        )}
         <Card>
           <LanguageSelector trigger="row" />
           <ListRow
             leading={<Icon name="shield-check-outline" color="textSoft" />}
             title={t('privacy.title')}
-            detail={t('account.consentedOn', { date: format.day(lgpdConsentAt) })}
+            detail={consentAt && t('account.consentedOn', { date: format.day(consentAt) })}
             onPress={() => navigation.navigate('PrivacyTerms')}
           />
         </Card>

@@ -13,8 +13,10 @@ export function PatientFormScreen({ navigation, route }: ScreenProps<'PatientFor
   const editedPatientId = route.params.patientId;
   const { patient } = usePatient(editedPatientId);
   const { form, submission, deletePatient } = usePatientForm(patient, {
-    // `popTo` replaces this screen when the stack has no PatientDetail, as for a new patient.
-    onSaved: patientId => navigation.popTo('PatientDetail', { patientId }),
+    onSaved(patientId) {
+      if (editedPatientId) navigation.goBack();
+      else navigation.replace('PatientDetail', { patientId });
+    },
     onDeleted: navigation.popToTop,
   });
   if (editedPatientId && !patient) return <PatientNotFound onClose={navigation.popToTop} />;

@@ -47,6 +47,6 @@ test('camera errors', async ({ app, page }) => {
 test('camera permission denied', async ({ app, page }) => {
   await app.runInDevPanel(panel => panel.getByLabel('Camera permission').uncheck());
   await app.getButton(app.t('patients.sessions.new')).click();
-  await app.getButton(app.t('capture.openSettings')).waitFor();
+  await app.getButton(app.t('common.openSettings')).waitFor();
   await saveScreenshot(page, 'capture-permission-denied');
 });

@@ -66,7 +66,7 @@ export class GuideSimulator {
   }
 
   retryStep() {
-    this.setGuide(retryStep(this.guide, this.timeMs));
+    this.setGuide(retryStep(this.guide, 1, this.timeMs));
   }
 
   private setGuide(guide: Guide) {

@@ -31,7 +31,10 @@ export async function actAndFlush(action: () => unknown = () => {}) {
   await act(flushPromises);
 }
 
-export function pressControl(role: 'button' | 'checkbox' | 'switch', name: string | RegExp) {
+export function pressControl(
+  role: 'button' | 'checkbox' | 'switch' | 'tab',
+  name: string | RegExp,
+) {
   return actAndFlush(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 

@@ -113,9 +113,10 @@ export function startStep(guide: Guide, aim: Aim, now: number): Guide {
  * Restarts the step after `TIMING.retryMs`, when its still failed validation. A profile step also
  * offers the fallback, because its stills may never pass.
  */
-export function retryStep(guide: Guide, now: number): Guide {
+export function retryStep(guide: Guide, stillFaceCount: number, now: number): Guide {
   const startsAt = now + TIMING.retryMs;
   const fallback = isProfile(guide.aim.angle) ? 'offered' : 'none';
-  const caption = showCaption('again', startsAt);
+  // A still can be wider than the live frame, so it may contain a face that no reading reported.
+  const caption = showCaption(stillFaceCount === 1 ? 'again' : 'oneFace', startsAt);
   return updateDerivedState({ ...guide, startsAt, caption, hold: null, fallback }, now);
 }

@@ -6,6 +6,7 @@ import { captureTheme } from '../../config/captureTheme';
 import { colors, space } from '../../config/theme';
 import type { CaptureController } from '../../hooks/capture/useCapture';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
+import { usePicture } from '../../hooks/usePicture';
 import { usePreference } from '../../hooks/usePreference';
 import { useServices } from '../../hooks/useServices';
 import { layout, RoundButton } from '../kit';
@@ -42,20 +43,23 @@ export function CameraPreview({ controller, hidden }: CameraPreviewProps): React
   const [containerSize, onLayout] = useMeasuredSize();
   const [isGhostEnabled, setGhostEnabled] = usePreference('ghost');
   const { viewfinderProps, lastVisitCapture, guideStore, aim, shutter } = controller;
+  // Until its file is on the device, `FramedPhoto` would draw a spinner or an error over the camera.
+  const { uri: ghostUri } = usePicture(lastVisitCapture?.photo ?? null);
+  const ghostCapture = ghostUri ? lastVisitCapture : null;
 
   return (
     <View aria-hidden={hidden} style={hidden ? styles.hidden : layout.fill} onLayout={onLayout}>
       <View aria-hidden style={[styles.frame, containerSize && getFrameStyle(containerSize)]}>
         <Viewfinder {...viewfinderProps} />
-        {lastVisitCapture && isGhostEnabled && (
-          <FramedPhoto capture={lastVisitCapture} variant="photo" style={styles.ghost} />
+        {ghostCapture && isGhostEnabled && (
+          <FramedPhoto capture={ghostCapture} variant="photo" style={styles.ghost} />
         )}
         <Vignette />
         <View style={styles.edgeMask} />
         <GuideOutline guideStore={guideStore} angle={aim.angle} />
         <ShutterFlash isCapturing={shutter.isCapturing} />
       </View>
-      {lastVisitCapture && (
+      {ghostCapture && (
         <RoundButton
           role="switch"
           aria-checked={isGhostEnabled}

@@ -51,7 +51,7 @@ export function CaptureErrorView({
       >
         {action === 'openSettings' && (
           <Button
-            label={t('capture.openSettings')}
+            label={t('common.openSettings')}
             icon="cog-outline"
             onPress={() => runAction(() => cameraPermission.openSettings())}
           />

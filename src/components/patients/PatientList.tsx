@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { colors } from '../../config/theme';
 import { usePatientList } from '../../hooks/usePatientList';
-import { layout, Spinner } from '../kit';
+import { Callout, IconButton, layout, Spinner } from '../kit';
 import { SyncNotices } from '../sync/SyncNotices';
 import { TabBarSpacer } from '../tabs/TabScreen';
 import { PatientListEmptyState } from './PatientListEmptyState';
@@ -18,7 +19,8 @@ interface PatientListProps {
 const END_REACHED_THRESHOLD = 0.3;
 
 export function PatientList({ query, onOpen, onAdd }: PatientListProps): ReactElement {
-  const { patients, status, loadingMore, loadMore, refresh } = usePatientList(query);
+  const { t } = useTranslation();
+  const { patients, status, loadingMore, isIncomplete, loadMore, refresh } = usePatientList(query);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const handleRefresh = async (): Promise<void> => {
     setIsRefreshing(true);
@@ -57,6 +59,11 @@ export function PatientList({ query, onOpen, onAdd }: PatientListProps): ReactEl
       ListFooterComponent={
         <>
           {loadingMore && <Spinner />}
+          {isIncomplete && (
+            <Callout alert tone="caution" message={t('patients.incomplete')}>
+              <IconButton icon="refresh" label={t('common.retry')} onPress={refresh} />
+            </Callout>
+          )}
           <TabBarSpacer />
         </>
       }

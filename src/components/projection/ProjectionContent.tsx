@@ -32,7 +32,7 @@ export function ProjectionContent({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { hasConsent, blocker, generateProjection } = useProjection(session);
-  const { save, saving } = useSaveSession(session.id);
+  const { saveSession, isSaving } = useSaveSession(session.id);
   const [isPresenting, setIsPresenting] = useState(false);
   const sliderRef = useRef<SliderHandle>(null);
 
@@ -77,9 +77,9 @@ export function ProjectionContent({
           <Button
             variant={recoveryButton ? 'secondary' : 'primary'}
             label={t('projection.save')}
-            busy={saving}
+            busy={isSaving}
             disabled={isGenerating || !hasConsent}
-            onPress={save}
+            onPress={saveSession}
           />
         </Footer>
       </View>

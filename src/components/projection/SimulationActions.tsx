@@ -20,7 +20,7 @@ export function SimulationActions({
   onRegenerate,
 }: SimulationActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { share, saveToPhotos, busy } = useExport(projection);
+  const { shareImage, isSharing, saveImage, isSavingImage } = useExport(projection);
   return (
     <View style={[layout.column, styles.row]}>
       <ActionTile
@@ -38,14 +38,14 @@ export function SimulationActions({
         icon="share-variant-outline"
         label={t('projection.share')}
         detail={t('projection.forPatient')}
-        busy={busy === 'share'}
-        onPress={share}
+        busy={isSharing}
+        onPress={shareImage}
       />
       <ActionTile
         icon="tray-arrow-down"
         label={t('projection.photos.save')}
-        busy={busy === 'photos'}
-        onPress={saveToPhotos}
+        busy={isSavingImage}
+        onPress={saveImage}
       />
     </View>
   );

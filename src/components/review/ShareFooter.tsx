@@ -12,19 +12,19 @@ interface ShareFooterProps {
 
 export function ShareFooter({ patientId, projection }: ShareFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { share, busy } = useExport(projection);
-  const consented = Boolean(usePatient(patientId).patient?.imageConsentAt);
+  const { shareImage, isSharing } = useExport(projection);
+  const hasConsent = Boolean(usePatient(patientId).patient?.imageConsentAt);
   return (
     <Footer>
       <Button
         icon="share-variant-outline"
         label={t('projection.share')}
-        busy={busy !== null}
-        disabled={!consented}
-        onPress={share}
+        busy={isSharing}
+        disabled={!hasConsent}
+        onPress={shareImage}
       />
-      <Text variant="caption" color={consented ? 'textFaint' : 'amber'} centered>
-        {t(consented ? 'projection.review.shareNote' : 'errors.consent_required')}
+      <Text variant="caption" color={hasConsent ? 'textFaint' : 'amber'} centered>
+        {t(hasConsent ? 'projection.review.shareNote' : 'errors.consent_required')}
       </Text>
     </Footer>
   );

@@ -35,7 +35,7 @@ export function useCapture(session: SessionView, retakeAngle?: Angle): CaptureCo
   const isCameraActive = isVisible && !preparation.isOpen && !steps.isComplete;
   const isGuidanceEnabled = isCameraActive && status === 'ready';
   const aim = aimFor(steps.angle, lastVisitCapture?.yawDeg ?? null);
-  const { guideStore, handleFaces } = useGuidance(aim, isGuidanceEnabled);
+  const { guideStore, handleFaces } = useGuidance(aim, isGuidanceEnabled, reportError);
   const shutter = useShutter({
     sessionId,
     guideStore,

@@ -7,9 +7,10 @@ import {
   applyTick,
   type DetectedFace,
 } from '@semblante/domain';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import { failureCodeOf } from '../../services/api/ApiError';
 import type { Shutter } from '../../services/camera/Camera';
+import { useExclusiveAction } from '../useExclusiveAction';
 import { useServices } from '../useServices';
 import { useSessionActions } from '../useSessionActions';
 import type { GuideStore } from './guideStore';
@@ -21,6 +22,12 @@ interface ShutterOptions {
   isAutoCaptureEnabled: boolean;
   onSaved(): void;
   onError(errorCode: DeviceErrorCode): void;
+}
+
+interface StillResult {
+  /** False if the still failed validation. */
+  isSaved: boolean;
+  faceCount: number;
 }
 
 export interface ShutterController {
@@ -36,12 +43,9 @@ export function useShutter(options: ShutterOptions): ShutterController {
   const { haptics, crashReports } = useServices();
   const { reserveShot, keepShot, discardShot } = useSessionActions();
   const cameraRef = useRef<Shutter>(null);
-  // The state alone would not block a second tap that arrives before the next render.
-  const isCapturingRef = useRef(false);
-  const [isCapturing, setIsCapturing] = useState(false);
 
-  /** Resolves to false if the still fails validation. Unsaved files are always deleted. */
-  async function saveStill(camera: Shutter, liveFace: DetectedFace | null): Promise<boolean> {
+  /** The files of a still that is not saved are always deleted. */
+  async function saveStill(camera: Shutter, liveFace: DetectedFace | null): Promise<StillResult> {
     const { angle } = guideStore.getState().aim;
     const { id, files } = await reserveShot(sessionId);
     let isSaved = false;
@@ -52,10 +56,10 @@ export function useShutter(options: ShutterOptions): ShutterController {
         await keepShot(sessionId, { id, angle, ...measurements });
         isSaved = true;
       }
+      return { isSaved, faceCount: still.faces.length };
     } finally {
       if (!isSaved) await discardShot(sessionId, id);
     }
-    return isSaved;
   }
 
   function handleCaptureError(error: unknown): void {
@@ -71,28 +75,25 @@ export function useShutter(options: ShutterOptions): ShutterController {
   }
 
   /** `liveFace` is null for a capture without the angle check. */
-  async function runCapture(liveFace: DetectedFace | null): Promise<void> {
-    if (isCapturingRef.current || !cameraRef.current) return;
-    isCapturingRef.current = true;
-    setIsCapturing(true);
+  async function captureStill(liveFace: DetectedFace | null): Promise<void> {
+    if (!cameraRef.current) return;
     try {
-      if (await saveStill(cameraRef.current, liveFace)) {
+      const { isSaved, faceCount } = await saveStill(cameraRef.current, liveFace);
+      if (isSaved) {
         haptics.play('success');
         // Restarts the hold, so that auto-capture cannot fire again before the step changes.
         guideStore.updateState((guide, now) => startStep(guide, guide.aim, now));
         onSaved();
       } else {
         haptics.play('warning');
-        guideStore.updateState(retryStep);
+        guideStore.updateState((guide, now) => retryStep(guide, faceCount, now));
       }
     } catch (error) {
       handleCaptureError(error);
-    } finally {
-      isCapturingRef.current = false;
-      setIsCapturing(false);
     }
   }
 
+  const [runCapture, isCapturing] = useExclusiveAction(captureStill);
   const runAutoCaptureIfDue = useEffectEvent(() => {
     const guide = guideStore.getState();
     if (isAutoCaptureDue(guide)) void runCapture(guide.face);

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { FieldErrors } from '@semblante/domain';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -11,6 +11,7 @@ import {
 import type { z } from 'zod';
 import { ApiError, failureCodeOf } from '../../services/api/ApiError';
 import type { FailureCode } from '../../types/failure';
+import { useExclusiveAction } from '../useExclusiveAction';
 
 export interface Submission {
   submit(): void;
@@ -24,43 +25,40 @@ export interface SchemaForm<Values extends FieldValues> {
   submission: Submission;
 }
 
-const FIELDS_AT_FAULT: Partial<Record<FailureCode, FieldErrors>> = {
+const FIELD_ERRORS_BY_CODE: Partial<Record<FailureCode, FieldErrors>> = {
   email_taken: { email: 'email_taken' },
   invalid_credentials: { password: 'credentials_wrong' },
   invalid_code: { code: 'code_invalid' },
 };
 
-const fieldsAtFault = (error: unknown): FieldErrors =>
-  error instanceof ApiError ? (FIELDS_AT_FAULT[error.code] ?? error.fields) : {};
+function getFieldErrors(error: unknown): FieldErrors {
+  if (!(error instanceof ApiError)) return {};
+  return FIELD_ERRORS_BY_CODE[error.code] ?? error.fields;
+}
 
-/** A form checked by the schema that the server uses too. A failed `save` keeps what was typed. */
+/** Validates with the same `schema` as the server. If `saveValues` rejects, the input is kept. */
 export function useSchemaForm<Values extends FieldValues>(
   schema: z.ZodType<Values, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  save: (values: Values) => Promise<unknown>,
+  saveValues: (values: Values) => Promise<unknown>,
 ): SchemaForm<Values> {
   const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
   const [failure, setFailure] = useState<FailureCode | null>(null);
-  const running = useRef(false);
 
-  const saveOrExplain = async (values: Values): Promise<void> => {
+  async function submitValues(values: Values): Promise<void> {
     try {
-      await save(values);
+      await saveValues(values);
     } catch (error) {
-      const faults = Object.entries(fieldsAtFault(error)).filter(([name]) => name in values);
-      for (const [name, message] of faults) form.setError(name as Path<Values>, { message });
-      if (faults.length === 0) setFailure(failureCodeOf(error));
+      const fieldErrors = Object.entries(getFieldErrors(error)).filter(([name]) => name in values);
+      for (const [name, message] of fieldErrors) form.setError(name as Path<Values>, { message });
+      if (fieldErrors.length === 0) setFailure(failureCodeOf(error));
     }
-  };
+  }
 
-  const submit = async (): Promise<void> => {
-    // A double tap arrives before the button has been drawn as busy.
-    if (running.current) return;
-    running.current = true;
+  const [submitForm, isSubmitting] = useExclusiveAction(() => {
     setFailure(null);
-    await form.handleSubmit(saveOrExplain)();
-    running.current = false;
-  };
+    return form.handleSubmit(submitValues)();
+  });
 
-  return { form, submission: { submit, busy: form.formState.isSubmitting, failure } };
+  return { form, submission: { submit: submitForm, busy: isSubmitting, failure } };
 }

@@ -24,6 +24,8 @@ export function useSessionListActions({
         navigation.navigate('Capture', { sessionId: await actions.start(route.params.patientId) });
       }),
     openSession({ id: sessionId, place, status }) {
+      // The second tap of a double tap would push Zones and Projection again.
+      if (!navigation.isFocused()) return;
       if (place !== 'draft') return navigation.navigate('SessionReview', { sessionId });
       if (status === 'draft') return navigation.navigate('Capture', { sessionId });
       // Zones is pushed first, so that navigating back from Projection opens the selections.

@@ -1,51 +1,48 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProjectionView } from '../../types/session';
 import { useAttempt } from '../useAttempt';
+import { useExclusiveAction } from '../useExclusiveAction';
 import { usePictureFile } from '../usePictureFile';
 import { useServices } from '../useServices';
 import { useToast } from '../useToast';
 
-type Outlet = 'share' | 'photos';
-
-interface Export {
-  share(): void;
-  saveToPhotos(): void;
-  /** The one that is fetching the picture or waiting for the system. */
-  busy: Outlet | null;
+interface ImageExport {
+  shareImage(): void;
+  isSharing: boolean;
+  saveImage(): void;
+  isSavingImage: boolean;
 }
 
-/** Hands out the watermarked before/after composite, never a bare picture. */
-export function useExport({ comparison }: ProjectionView): Export {
+/** Exports only `comparison`, the watermarked before/after composite. */
+export function useExport({ comparison }: ProjectionView): ImageExport {
   const { t } = useTranslation();
   const { cameraPermission, photoLibrary, shareSheet } = useServices();
-  const fileOf = usePictureFile();
-  const attempt = useAttempt();
-  const toast = useToast();
-  const [busy, setBusy] = useState<Outlet | null>(null);
+  const fetchImagePath = usePictureFile();
+  const runAction = useAttempt();
+  const showToast = useToast();
 
-  const send = (outlet: Outlet, deliver: (file: string) => Promise<void>): void => {
-    if (busy) return;
-    setBusy(outlet);
-    void attempt(() => fileOf(comparison).then(deliver)).then(() => setBusy(null));
-  };
+  const [shareImage, isSharing] = useExclusiveAction(async () => {
+    await shareSheet.sharePicture(await fetchImagePath(comparison));
+  });
 
-  const addToPhotos = async (file: string): Promise<void> => {
-    if ((await photoLibrary.savePicture(file)) === 'saved') {
-      toast(t('projection.photos.saved'));
+  const [saveImage, isSavingImage] = useExclusiveAction(async () => {
+    const result = await photoLibrary.savePicture(await fetchImagePath(comparison));
+    if (result === 'saved') {
+      showToast(t('projection.photos.saved'));
       return;
     }
     // Settings has one page for all of the app's permissions.
-    await attempt(() => cameraPermission.openSettings(), {
+    await runAction(() => cameraPermission.openSettings(), {
       title: t('projection.photos.deniedTitle'),
       message: t('projection.photos.denied'),
-      confirmLabel: t('projection.photos.openSettings'),
+      confirmLabel: t('common.openSettings'),
     });
-  };
+  });
 
   return {
-    share: () => send('share', file => shareSheet.sharePicture(file)),
-    saveToPhotos: () => send('photos', addToPhotos),
-    busy,
+    shareImage: () => void runAction(shareImage),
+    isSharing,
+    saveImage: () => void runAction(saveImage),
+    isSavingImage,
   };
 }

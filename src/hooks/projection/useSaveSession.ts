@@ -1,31 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { ScreenProps } from '../../types/navigation';
 import { useAttempt } from '../useAttempt';
+import { useExclusiveAction } from '../useExclusiveAction';
 import { useServices } from '../useServices';
 import { useSessionActions } from '../useSessionActions';
 
-/** Saves a draft, then swaps the consultation's screens for its review. */
-export function useSaveSession(sessionId: string): { save(): void; saving: boolean } {
+/** Saves the draft `sessionId`, then replaces Zones and Projection with SessionReview. */
+export function useSaveSession(sessionId: string): { saveSession(): void; isSaving: boolean } {
   const navigation = useNavigation<ScreenProps<'Zones' | 'Projection'>['navigation']>();
-  const sessions = useSessionActions();
+  const sessionActions = useSessionActions();
   const { haptics } = useServices();
-  const attempt = useAttempt();
-  const [saving, setSaving] = useState(false);
+  const runAction = useAttempt();
 
-  const saveAndReview = async (): Promise<void> => {
-    setSaving(true);
-    await sessions.save(sessionId).finally(() => setSaving(false));
+  const [saveSession, isSaving] = useExclusiveAction(async () => {
+    await sessionActions.save(sessionId);
     haptics.play('success');
-    const beneath = navigation
+    const retainedRoutes = navigation
       .getState()
       .routes.filter(({ name }) => name !== 'Zones' && name !== 'Projection')
       .map(({ key, name, params }) => ({ key, name, params }));
     navigation.reset({
-      index: beneath.length,
-      routes: [...beneath, { name: 'SessionReview', params: { sessionId } }],
+      index: retainedRoutes.length,
+      routes: [...retainedRoutes, { name: 'SessionReview', params: { sessionId } }],
     });
-  };
+  });
 
-  return { save: () => void attempt(saveAndReview), saving };
+  return { saveSession: () => void runAction(saveSession), isSaving };
 }

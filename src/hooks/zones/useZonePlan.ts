@@ -34,24 +34,26 @@ export function useZonePlan(
   const session = useSession(sessionId);
   const { patient } = usePatient(session?.patientId);
   const { toggleChoice, generate } = useSessionActions();
-  const { save, saving } = useSaveSession(sessionId);
+  const { saveSession, isSaving } = useSaveSession(sessionId);
   const { haptics } = useServices();
   const [toggleErrorCode, setToggleErrorCode] = useState<FailureCode | null>(null);
   if (!session) return null;
 
   const isDraft = session.place === 'draft';
-  const hasProjection = session.projection !== null || session.status === 'generating';
+  const isGenerating = session.status === 'generating';
+  const hasProjection = session.projection !== null || isGenerating;
 
   return {
     session,
     patientName: patient?.name,
     isConsentWithdrawn: patient?.imageConsentAt === null,
-    canSave: isDraft,
-    canGenerate: isDraft && !saving && session.selections.length > 0,
+    // Saving makes the session read-only, which would discard the projection being generated.
+    canSave: isDraft && !isGenerating,
+    canGenerate: isDraft && !isSaving && session.selections.length > 0,
     hasProjection,
-    isSaving: saving,
+    isSaving,
     toggleErrorCode,
-    saveSession: save,
+    saveSession,
     toggleSelection(choice) {
       haptics.play('light');
       setToggleErrorCode(null);

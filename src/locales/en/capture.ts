@@ -46,12 +46,11 @@ export const capture = {
     },
     light: { title: 'Even light', text: 'A plain background, with no flash or hard shadows.' },
   },
-  openSettings: 'Open Settings',
   errors: {
     permissionDenied: {
       title: 'Semblante needs the camera',
       message:
-        'It takes the five photos of the consultation. They stay on this device until you generate a projection or save the session. Allow camera access in Settings.',
+        'It takes the five photos of the consultation. They stay on this device until you generate a simulation or save the session. Allow camera access in Settings.',
     },
     noCamera: {
       title: 'No camera found',

@@ -6,6 +6,7 @@ export const common = {
   save: 'Save',
   delete: 'Delete',
   retry: 'Try again',
+  openSettings: 'Open Settings',
   loading: 'Loading',
   chooseDate: 'Choose a date',
   clearDate: 'Clear the date',

@@ -9,7 +9,7 @@ export const compare = {
   moreBefore: 'Show more of the before',
   moreAfter: 'Show more of the after',
   peek: 'Hold to see the before',
-  loadFailed: 'The picture could not be loaded',
+  loadFailed: 'The image could not be loaded',
   wholeFace: 'Whole face',
   zoomTo: 'Zoom to {{zone}}',
   present: 'Present to the patient',

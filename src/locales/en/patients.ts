@@ -24,6 +24,7 @@ export const patients = {
     title: 'Could not load your patients',
     message: 'Check your connection and try again.',
   },
+  incomplete: 'This list could not be updated and may be incomplete.',
   form: {
     new: 'New patient',
     edit: 'Edit patient',
@@ -48,7 +49,7 @@ export const patients = {
     needed: 'Record the patient’s image consent before taking photos.',
     record: 'Record consent',
     withdrawing:
-      'Saving withdraws the consent. Waiting uploads are cancelled, and capture, simulation and sharing are blocked. Saved sessions stay until you delete them.',
+      'Saving withdraws the consent. Waiting uploads are canceled, and capture, simulation and sharing are blocked. Saved sessions stay until you delete them.',
   },
   deletion: {
     action: 'Delete patient',

@@ -9,7 +9,7 @@ export const zones = {
   nothingChosen: 'No procedures were chosen.',
   unavailable: 'Zones unavailable – retake',
   generate: 'Generate',
-  viewProjection: 'View projection',
+  viewProjection: 'View simulation',
   save: 'Save session',
   retake: {
     title: 'Retake a photo',

@@ -54,12 +54,11 @@ export const capture: typeof english = {
     },
     light: { title: 'Luz uniforme', text: 'Fondo liso, sin flash ni sombras marcadas.' },
   },
-  openSettings: 'Abrir Ajustes',
   errors: {
     permissionDenied: {
       title: 'Semblante necesita la cámara',
       message:
-        'Con ella se toman las cinco fotos de la consulta. Se quedan en este dispositivo hasta que generes una proyección o guardes la sesión. Permite el acceso a la cámara en Ajustes.',
+        'Con ella se toman las cinco fotos de la consulta. Se quedan en este dispositivo hasta que generes una simulación o guardes la sesión. Permite el acceso a la cámara en Ajustes.',
     },
     noCamera: {
       title: 'No se encontró ninguna cámara',
@@ -68,7 +67,7 @@ export const capture: typeof english = {
     interrupted: {
       title: 'La cámara está en pausa',
       message:
-        'Una llamada u otra app la está usando. La captura se reanuda sola y las fotos que tomaste se conservan.',
+        'Una llamada u otra app la está usando. La captura se reanuda automáticamente y las fotos que tomaste se conservan.',
     },
     failed: {
       title: 'La cámara dejó de funcionar',

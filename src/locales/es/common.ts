@@ -8,6 +8,7 @@ export const common: typeof english = {
   save: 'Guardar',
   delete: 'Eliminar',
   retry: 'Reintentar',
+  openSettings: 'Abrir Ajustes',
   loading: 'Cargando',
   chooseDate: 'Elegir una fecha',
   clearDate: 'Borrar la fecha',

@@ -15,7 +15,7 @@ export const patients: typeof english = {
     message: 'Añade tu primer paciente para empezar una consulta.',
   },
   noMatch: {
-    title: 'Nadie coincide con esta búsqueda',
+    title: 'No se encontró ningún paciente',
     message: 'Revisa la ortografía o prueba con parte del nombre.',
   },
   offline: {
@@ -26,6 +26,7 @@ export const patients: typeof english = {
     title: 'No se pudieron cargar tus pacientes',
     message: 'Revisa tu conexión e inténtalo de nuevo.',
   },
+  incomplete: 'No se pudo actualizar la lista y puede estar incompleta.',
   form: {
     new: 'Nuevo paciente',
     edit: 'Editar paciente',
@@ -44,7 +45,7 @@ export const patients: typeof english = {
   consent: {
     title: 'Consentimiento de imagen',
     terms:
-      'Las fotos se toman y se guardan para planificar el tratamiento. La frontal puede enviarse al servidor para una simulación con IA. Esto no autoriza ninguna publicación y puede retirarse en cualquier momento.',
+      'Las fotos se toman y se guardan para planificar el tratamiento. La frontal puede enviarse al servidor para una simulación con IA. El consentimiento no autoriza ninguna publicación y puede retirarse en cualquier momento.',
     box: 'El paciente, o su tutor si es menor, da este consentimiento de imagen.',
     given: 'Otorgado el {{date}}',
     needed: 'Registra el consentimiento de imagen antes de tomar fotos.',

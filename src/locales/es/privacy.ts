@@ -26,7 +26,7 @@ export const privacy: typeof english = {
     },
     rights: {
       title: 'Tus derechos',
-      text: 'Puedes ver y corregir tus datos en Cuenta, y retirar tu consentimiento eliminando la cuenta. Sus datos se borran en un plazo de 15 días. Las imágenes de un paciente o una sesión eliminados se borran en 24 horas.',
+      text: 'Puedes ver y corregir tus datos en Cuenta, y retirar tu consentimiento eliminando la cuenta. Tus datos se borran en un plazo de 15 días. Las imágenes de un paciente o una sesión eliminados se borran en un plazo de 24 horas.',
     },
     records: {
       title: 'Historia clínica',

@@ -17,10 +17,9 @@ export const projection: typeof english = {
   forPatient: 'Para el paciente',
   photos: {
     save: 'Guardar en fotos',
-    saved: 'Guardada en tus fotos',
+    saved: 'Imagen guardada en tus fotos',
     deniedTitle: 'Sin acceso a tus fotos',
     denied: 'La imagen no se guardó. En Ajustes, permite que Semblante añada fotos.',
-    openSettings: 'Abrir Ajustes',
   },
   blockers: {
     offline: 'Conéctate para generar',
@@ -40,9 +39,9 @@ export const projection: typeof english = {
     photos: 'Fotos',
     plan: 'Zonas y procedimientos',
     noSimulation: 'Esta sesión no tiene simulación.',
-    queued: 'Está a salvo en este dispositivo y se envía sola cuando hay conexión.',
+    queued: 'Está a salvo en este dispositivo y se enviará automáticamente cuando haya conexión.',
     elsewhere:
-      'Su borrador no está en este dispositivo. Aquí solo aparece lo que se envió para hacer una simulación. Guárdala donde se empezó o elimínala.',
+      'Su borrador no está en este dispositivo. Aquí solo aparece lo que se envió para hacer una simulación. Guarda la sesión donde la empezaste o elimínala.',
     draft: 'No se envió. Sus fotos quedan como borrador en este dispositivo.',
     shareNote: 'Para el paciente, no para publicar.',
     delete: 'Eliminar sesión',

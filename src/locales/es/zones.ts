@@ -11,7 +11,7 @@ export const zones: typeof english = {
   nothingChosen: 'No se eligió ningún procedimiento.',
   unavailable: 'Zonas no disponibles – repite la foto',
   generate: 'Generar',
-  viewProjection: 'Ver proyección',
+  viewProjection: 'Ver simulación',
   save: 'Guardar sesión',
   retake: {
     title: 'Repetir una foto',
@@ -36,7 +36,7 @@ export const zones: typeof english = {
     action: 'Registrar consentimiento',
   },
   gone: {
-    title: 'Esta sesión ya no está aquí',
+    title: 'Esta sesión ya no existe',
     message: 'Se eliminó la sesión o la ficha del paciente.',
   },
 };

@@ -3,7 +3,7 @@ import type { account as english } from '../en/account';
 export const account: typeof english = {
   tagline: 'Mostre o plano antes do tratamento.',
   pitch:
-    'Fotos guiadas, regiões anatômicas e uma simulação ilustrativa para suas consultas de harmonização facial.',
+    'Fotos guiadas, zonas anatômicas e uma simulação ilustrativa para suas consultas de harmonização facial.',
   createAccount: 'Criar conta',
   registerIntro: 'Gratuita, para profissionais de saúde.',
   signIn: 'Entrar',
@@ -22,7 +22,7 @@ export const account: typeof english = {
     other: 'Outra',
   },
   consent:
-    'Consinto com o tratamento dos meus dados pessoais conforme os termos de privacidade, nos termos da Lei Geral de Proteção de Dados (LGPD).',
+    'Consinto com o tratamento dos meus dados pessoais conforme os termos de privacidade e a Lei Geral de Proteção de Dados (LGPD).',
   readTerms: 'Ler os termos de privacidade',
   reset: {
     link: 'Esqueceu a senha?',

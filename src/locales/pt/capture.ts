@@ -54,12 +54,11 @@ export const capture: typeof english = {
     },
     light: { title: 'Luz uniforme', text: 'Fundo liso, sem flash nem sombras fortes.' },
   },
-  openSettings: 'Abrir Configurações',
   errors: {
     permissionDenied: {
       title: 'O Semblante precisa da câmera',
       message:
-        'É com ela que são tiradas as cinco fotos da consulta. Elas ficam neste aparelho até você gerar uma projeção ou salvar a sessão. Permita o acesso à câmera nas Configurações.',
+        'É com ela que são tiradas as cinco fotos da consulta. Elas ficam neste aparelho até você gerar uma simulação ou salvar a sessão. Permita o acesso à câmera nas Configurações.',
     },
     noCamera: {
       title: 'Nenhuma câmera encontrada',
@@ -68,7 +67,7 @@ export const capture: typeof english = {
     interrupted: {
       title: 'A câmera está em pausa',
       message:
-        'Uma chamada ou outro app está usando a câmera. A captura continua sozinha depois, e as fotos tiradas ficam guardadas.',
+        'Uma chamada ou outro app está usando a câmera. A captura será retomada automaticamente, e as fotos tiradas ficam guardadas.',
     },
     failed: {
       title: 'A câmera parou de funcionar',

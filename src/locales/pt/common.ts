@@ -8,6 +8,7 @@ export const common: typeof english = {
   save: 'Salvar',
   delete: 'Excluir',
   retry: 'Tentar de novo',
+  openSettings: 'Abrir Configurações',
   loading: 'Carregando',
   chooseDate: 'Escolher uma data',
   clearDate: 'Limpar a data',

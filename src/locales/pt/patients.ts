@@ -15,7 +15,7 @@ export const patients: typeof english = {
     message: 'Adicione seu primeiro paciente para começar uma consulta.',
   },
   noMatch: {
-    title: 'Ninguém corresponde a esta busca',
+    title: 'Nenhum paciente encontrado',
     message: 'Confira a grafia ou tente parte do nome.',
   },
   offline: {
@@ -26,6 +26,7 @@ export const patients: typeof english = {
     title: 'Não foi possível carregar seus pacientes',
     message: 'Verifique sua conexão e tente de novo.',
   },
+  incomplete: 'Não foi possível atualizar a lista. Ela pode estar incompleta.',
   form: {
     new: 'Novo paciente',
     edit: 'Editar paciente',
@@ -44,8 +45,8 @@ export const patients: typeof english = {
   consent: {
     title: 'Consentimento de imagem',
     terms:
-      'As fotos são tiradas e guardadas para planejar o tratamento. A frontal pode ser enviada ao servidor para uma simulação por IA. Isso não autoriza nenhuma publicação e pode ser revogado a qualquer momento.',
-    box: 'O paciente, ou o responsável por um menor, dá este consentimento de imagem.',
+      'As fotos são tiradas e guardadas para planejar o tratamento. A frontal pode ser enviada ao servidor para uma simulação por IA. O consentimento não autoriza nenhuma publicação e pode ser revogado a qualquer momento.',
+    box: 'O paciente, ou seu responsável legal se for menor, dá este consentimento de imagem.',
     given: 'Concedido em {{date}}',
     needed: 'Registre o consentimento de imagem antes de tirar fotos.',
     record: 'Registrar consentimento',

@@ -17,10 +17,9 @@ export const projection: typeof english = {
   forPatient: 'Para o paciente',
   photos: {
     save: 'Salvar nas fotos',
-    saved: 'Salva nas suas fotos',
+    saved: 'Imagem salva nas suas fotos',
     deniedTitle: 'Sem acesso às suas fotos',
-    denied: 'A imagem não foi salva. Nos Ajustes, permita que o Semblante adicione fotos.',
-    openSettings: 'Abrir Ajustes',
+    denied: 'A imagem não foi salva. Nas Configurações, permita que o Semblante adicione fotos.',
   },
   blockers: {
     offline: 'Conecte-se para gerar',
@@ -39,7 +38,7 @@ export const projection: typeof english = {
     photos: 'Fotos',
     plan: 'Zonas e procedimentos',
     noSimulation: 'Esta sessão não tem simulação.',
-    queued: 'Ela está segura neste aparelho e é enviada sozinha quando há conexão.',
+    queued: 'Ela está segura neste aparelho e será enviada automaticamente quando houver conexão.',
     elsewhere:
       'O rascunho não está neste aparelho. Aqui só aparece o que foi enviado para fazer uma simulação. Salve a sessão onde ela foi iniciada ou exclua-a.',
     draft: 'Ela não foi enviada. As fotos ficam como rascunho neste aparelho.',

@@ -11,7 +11,7 @@ export const zones: typeof english = {
   nothingChosen: 'Nenhum procedimento foi escolhido.',
   unavailable: 'Zonas indisponíveis – refaça a foto',
   generate: 'Gerar',
-  viewProjection: 'Ver projeção',
+  viewProjection: 'Ver simulação',
   save: 'Salvar sessão',
   retake: {
     title: 'Refazer uma foto',
@@ -19,8 +19,8 @@ export const zones: typeof english = {
     frontal: 'Refazer a foto frontal',
   },
   rotate: {
-    toggle: 'Vista 3D',
-    label: 'Vista giratória',
+    toggle: 'Visualização 3D',
+    label: 'Girar a visualização',
     hint: 'Arraste para girar',
     previous: 'Ângulo anterior',
     next: 'Próximo ângulo',
@@ -36,7 +36,7 @@ export const zones: typeof english = {
     action: 'Registrar consentimento',
   },
   gone: {
-    title: 'Esta sessão não está mais aqui',
+    title: 'Esta sessão não existe mais',
     message: 'A sessão ou o cadastro do paciente foi excluído.',
   },
 };

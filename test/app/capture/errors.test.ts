@@ -5,6 +5,7 @@ import { createDeferred } from '../../support/deferred';
 import { createFace } from '../../support/GuideSimulator';
 import { actAndFlush, pressButton } from '../../support/renderWithServices';
 import {
+  advanceTime,
   createCaptureFixture,
   getAnnouncements,
   setAppState,
@@ -127,6 +128,33 @@ describe('a camera fault', () => {
     fixture.camera.takeStill.mockRejectedValueOnce(error);
     await fixture.captureManually('left34');
     expect(fixture.services.crashReports.report).toHaveBeenCalledWith(error);
+  });
+});
+
+describe('the frame timeout', () => {
+  beforeEach(() => fixture.renderScreen());
+
+  it('displays the camera error when no frame arrives', () => {
+    advanceTime(15_000);
+    expect(screen.getByText('The camera stopped working')).toBeOnTheScreen();
+  });
+
+  it('displays the camera error when the frames stop', () => {
+    fixture.sendReading([]);
+    advanceTime(15_000);
+    expect(screen.getByText('The camera stopped working')).toBeOnTheScreen();
+  });
+
+  it('does not expire while frames without a face arrive', async () => {
+    await fixture.streamReadings([], 20_000);
+    expect(fixture.camera.isRunning()).toBe(true);
+  });
+
+  it('restarts after Try again', async () => {
+    advanceTime(15_000);
+    await pressButton('Try again');
+    advanceTime(14_000);
+    expect(fixture.camera.isRunning()).toBe(true);
   });
 });
 

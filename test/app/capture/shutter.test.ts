@@ -73,6 +73,14 @@ describe('a still whose yaw is outside the window', () => {
   });
 });
 
+it('asks for one face when only the still contains a second one', async () => {
+  const { camera, captureManually } = await renderCaptureScreen();
+  const faces = [FRONTAL_FACE, FRONTAL_FACE];
+  camera.takeStill.mockImplementationOnce(async paths => camera.writeStill(paths, faces));
+  await captureManually('frontal');
+  expect(screen.getByText('Position one face in the guide')).toBeOnTheScreen();
+});
+
 describe('a retake', () => {
   it.each([
     { buttonLabel: 'Previous step', expected: 'Step 2 of 5 · Ana Souza' },

@@ -117,7 +117,7 @@ describe('with a malar filler selected', () => {
 
   it('opens an existing projection without using a generation', async () => {
     await actAndFlush(() => draft.app.generateProjection(draft.sessionId));
-    await pressControl('button', 'View projection');
+    await pressControl('button', 'View simulation');
     expect(getSession().generationsLeft).toBe(9);
     expect(navigation.getCurrentRoute()?.name).toBe('Projection');
   });
