@@ -1,12 +1,19 @@
 import bcrypt from 'bcrypt';
+import pLimit from 'p-limit';
 
-const COST = 12;
+const BCRYPT_COST = 12;
+// bcrypt runs on libuv's four threads. Filling them would delay every request's token verification.
+const MAX_CONCURRENT_HASHES = 2;
 
-export const hashPassword = (password: string): Promise<string> => bcrypt.hash(password, COST);
+const limitConcurrency = pLimit(MAX_CONCURRENT_HASHES);
 
-/** Takes as long without a hash as with one, so that its time reveals no account. */
+export function hashPassword(password: string): Promise<string> {
+  return limitConcurrency(() => bcrypt.hash(password, BCRYPT_COST));
+}
+
+/** Takes the same time without `hash`, so that timing does not reveal whether an account exists. */
 export async function matchesPassword(password: string, hash?: string): Promise<boolean> {
-  if (hash) return bcrypt.compare(password, hash);
+  if (hash) return limitConcurrency(() => bcrypt.compare(password, hash));
   await hashPassword(password);
   return false;
 }
