@@ -81,7 +81,7 @@ export async function updatePatient(
   const storedPatient = await requirePatient(write, id);
   const storedConsentAt = storedPatient.image_consent_at?.toISOString() ?? null;
   let { imageConsentAt = storedConsentAt } = changes;
-  // A retried or long-queued grant must not revert a withdrawal made after it.
+  // After a withdrawal, a grant that is no newer than the withdrawn one is a stale request.
   if (!storedConsentAt && imageConsentAt && (await hasConsentSince(write, id, imageConsentAt))) {
     imageConsentAt = null;
   }

@@ -23,7 +23,7 @@ it('names every missing setting at once', () => {
   expect(() => readSettings({ TOKEN_SECRET: '  ' })).toThrow(new Error(lines.join('\n')));
 });
 
-it('trusts no proxy and no private CA unless told', () => {
+it('defaults to no trusted proxy and no private CA', () => {
   expect(readSettings(REQUIRED)).toEqual({
     ...REQUIRED,
     PORT: 8443,
