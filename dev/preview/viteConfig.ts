@@ -10,7 +10,7 @@ export const CHECKOUT = path.resolve(__dirname, '../..');
 // The libraries ship their own web builds under these names. The project has no such files.
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const WORKLET_LIBRARY_PATTERN =
-  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/;
 const WORKLET_CODE_PATTERN = /['"]worklet['"]|react-native-(reanimated|gesture-handler)/;
 
 /** Applies the phone bundle's worklets Babel plugin to the modules whose id matches `idPattern`. */
