@@ -33,16 +33,15 @@ test('guided capture', async ({ app, page }) => {
   await saveScreenshot(page, 'capture-unverified-profile');
 });
 
-test('camera errors', async ({ app, page }) => {
-  await startCapture(app);
-  await page.getByRole('switch', { name: app.t('capture.auto.label') }).click();
-
-  for (const errorCode of ['interrupted', 'failed'] as const) {
+for (const errorCode of ['noCamera', 'interrupted', 'failed'] as const) {
+  test(`camera error ${errorCode}`, async ({ app, page }) => {
+    await app.runInDevPanel(panel => panel.getByLabel('Turns by herself').uncheck());
+    await startCapture(app);
     await app.runInDevPanel(panel => panel.getByLabel('Simulated error').selectOption(errorCode));
     await app.getText(app.t(`capture.errors.${errorCode}.title`)).waitFor();
     await saveScreenshot(page, `capture-${errorCode}`);
-  }
-});
+  });
+}
 
 test('camera permission denied', async ({ app, page }) => {
   await app.runInDevPanel(panel => panel.getByLabel('Camera permission').uncheck());

@@ -4,7 +4,6 @@ import baseConfig from '../../playwright.config';
 export default defineConfig(baseConfig, {
   testDir: '.',
   outputDir: '../../test-results',
-  use: { contextOptions: { reducedMotion: 'reduce' } },
   projects: [
     { name: 'pt-320', use: { locale: 'pt-BR', viewport: { width: 320, height: 568 } } },
     { name: 'en-390', use: { locale: 'en-US', deviceScaleFactor: 2 } },

@@ -5,7 +5,8 @@ import { CHECKOUT } from '../../dev/preview/viteConfig';
 import { size } from '../../src/config/theme';
 
 const OUTPUT_DIRECTORY = path.join(CHECKOUT, 'build/screenshots');
-const TRANSITION_DURATION_MS = 500;
+/** Covers the longest entrance animation, which is the slider's reveal. */
+const ANIMATION_DELAY_MS = 1500;
 const CONTROL_SELECTOR = ['button', 'checkbox', 'radio', 'switch', 'tab', 'slider']
   .map(role => `[role=${role}]`)
   .join();
@@ -34,7 +35,7 @@ async function findUndersizedControls(page: Page) {
 
 /** Writes `<project>/<name>.png`, then checks the page's accessibility and touch target sizes. */
 export async function saveScreenshot(page: Page, name: string) {
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  await page.waitForTimeout(ANIMATION_DELAY_MS);
   await page.screenshot({
     path: path.join(OUTPUT_DIRECTORY, test.info().project.name, `${name}.png`),
     style: '#panel { display: none }',
