@@ -21,6 +21,8 @@ export async function buildStaticPreview(mode: Mode): Promise<void> {
 
 /** Serves the output of `buildStaticPreview(mode)`, for tests and benchmarks. */
 export function startStaticPreview(mode: Mode, options?: StackOptions): Promise<Stack> {
-  const middleware = Router().use(PREVIEW_BASE_PATH, express.static(getOutputDirectory(mode)));
+  // Cached, so that a reload reads the bundle from disk as an app launch on a phone does.
+  const serveFiles = express.static(getOutputDirectory(mode), { maxAge: '1h', immutable: true });
+  const middleware = Router().use(PREVIEW_BASE_PATH, serveFiles);
   return startPreview(() => middleware, options);
 }

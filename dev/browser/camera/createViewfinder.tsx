@@ -1,3 +1,4 @@
+import once from 'lodash-es/once';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { ApiError } from '../../../src/services/api/ApiError';
 import type { Camera, ViewfinderProps } from '../../../src/services/camera/Camera';
@@ -16,9 +17,9 @@ export function createViewfinder(
   analyser: Analyser,
   settings: SettingsStore,
 ): Camera['Viewfinder'] {
-  const sampleImagesPromise = loadSamplePatient();
+  const loadSampleImages = once(loadSamplePatient);
   const sourceFactories = {
-    sample: async () => samplePatientSource(await sampleImagesPromise, settings),
+    sample: async () => samplePatientSource(await loadSampleImages(), settings),
     photos: async () => photoFilesSource(settings),
     webcam: openWebcamSource,
   };

@@ -18,7 +18,7 @@ async function load(path: string, address: string): Promise<[number, ImageBitmap
   return [Number(degrees) * (side === 'm' ? -1 : 1), picture];
 }
 
-/** Her pictures by yaw. They load with the page, so that she also sits for an offline session. */
+/** Decodes the sample patient's images, keyed by yaw in degrees. */
 export const loadSamplePatient = async (): Promise<Map<number, ImageBitmap>> =>
   new Map(await Promise.all(Object.entries(ADDRESSES).map(entry => load(...entry))));
 
