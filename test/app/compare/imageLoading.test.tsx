@@ -95,7 +95,7 @@ describe('a load failure', () => {
   test('shows an error message', () => {
     renderSlider();
     fireEvent(getImage('after.jpg'), 'error');
-    expect(screen.getByText('The picture could not be loaded')).toBeOnTheScreen();
+    expect(screen.getByText('The image could not be loaded')).toBeOnTheScreen();
   });
 
   test('recovers when a retry decodes the image', () => {
