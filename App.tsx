@@ -3,6 +3,7 @@ import { StatusBar } from 'react-native';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { KitProvider } from './src/components/kit';
+import { useAccount } from './src/hooks/useAccount';
 import { useLanguage } from './src/hooks/useLanguage';
 import { ServicesContext } from './src/hooks/useServices';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -15,8 +16,10 @@ interface AppProps {
 
 function LocalizedApp({ services }: AppProps): ReactElement {
   const { language } = useLanguage();
+  const { status } = useAccount();
   return (
-    <KitProvider language={language}>
+    // No screen or dialog of one account may remain after a sign-in or sign-out.
+    <KitProvider language={language} resetKey={status}>
       <StatusBar barStyle="light-content" />
       <ErrorBoundary crashReports={services.crashReports}>
         <RootNavigator />

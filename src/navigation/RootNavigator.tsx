@@ -40,8 +40,7 @@ export function RootNavigator(): ReactElement {
 
   const signedOutRouteName = signedOutBecause ? 'SignIn' : 'Welcome';
   return (
-    // `key` unmounts every screen on sign-in and sign-out.
-    <NavigationContainer key={status} theme={THEME}>
+    <NavigationContainer theme={THEME}>
       <Stack.Navigator
         initialRouteName={status === 'signedIn' ? 'Patients' : signedOutRouteName}
         // The full-screen back gesture of iOS 26 would intercept the photo screens' pan gestures.

@@ -12,11 +12,13 @@ import { ToastProvider } from './ToastProvider';
 
 interface KitProviderProps {
   language: Language;
+  /** Changing it closes any open dialog and remounts `children`. A toast stays visible. */
+  resetKey?: string;
   children: ReactNode;
 }
 
-/** What every part of the kit relies on: language, safe areas, gestures, dialogs and toasts. */
-export function KitProvider({ language, children }: KitProviderProps): ReactElement {
+/** Provides the kit's contexts: translations, formats, safe areas, gestures, dialogs and toasts. */
+export function KitProvider({ language, resetKey, children }: KitProviderProps): ReactElement {
   const { deviceLocale } = useServices();
   const [i18n] = useState(() => createI18n(language));
   const formats = useMemo(
@@ -34,7 +36,7 @@ export function KitProvider({ language, children }: KitProviderProps): ReactElem
         <I18nextProvider i18n={i18n}>
           <FormatContext value={formats}>
             <ToastProvider>
-              <ConfirmProvider>{children}</ConfirmProvider>
+              <ConfirmProvider key={resetKey}>{children}</ConfirmProvider>
             </ToastProvider>
           </FormatContext>
         </I18nextProvider>
