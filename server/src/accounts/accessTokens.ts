@@ -1,29 +1,32 @@
-import { jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { z } from 'zod';
 import type { RefreshTokenRow } from '../database/tables';
 import type { Dependencies } from '../dependencies';
 import { HttpError } from '../http/HttpError';
 
 const ALGORITHM = 'HS256';
 
+// `jwt.verify` checks `exp` only when it is present.
+const claimsSchema = z.object({ sub: z.string(), sid: z.string(), exp: z.number() });
+
 /** One device's sign-in, which all of its access and refresh tokens share. */
 export type SignIn = Pick<RefreshTokenRow, 'practitioner_id' | 'sign_in_id'>;
 
-export const signAccessToken = (deps: Dependencies, signIn: SignIn): Promise<string> =>
-  new SignJWT({ sid: signIn.sign_in_id })
-    .setProtectedHeader({ alg: ALGORITHM })
-    .setSubject(signIn.practitioner_id)
-    .setIssuedAt()
-    .setExpirationTime(`${deps.accessTokenSeconds}s`)
-    .sign(Buffer.from(deps.tokenSecret));
+export function signAccessToken(deps: Dependencies, signIn: SignIn): string {
+  return jwt.sign({ sid: signIn.sign_in_id }, createSecretKey(deps.tokenSecret, 'utf8'), {
+    algorithm: ALGORITHM,
+    subject: signIn.practitioner_id,
+    expiresIn: deps.accessTokenSeconds,
+  });
+}
 
-export async function readAccessToken(deps: Dependencies, token: string): Promise<SignIn> {
+/** Synchronous, so that a request does not wait for a libuv thread behind sharp or bcrypt. */
+export function readAccessToken(deps: Dependencies, token: string): SignIn {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-      token,
-      Buffer.from(deps.tokenSecret),
-      { algorithms: [ALGORITHM], requiredClaims: ['sub', 'sid', 'exp'] },
-    );
-    return { practitioner_id: payload.sub, sign_in_id: payload.sid };
+    const key = createSecretKey(deps.tokenSecret, 'utf8');
+    const claims = claimsSchema.parse(jwt.verify(token, key, { algorithms: [ALGORITHM] }));
+    return { practitioner_id: claims.sub, sign_in_id: claims.sid };
   } catch {
     throw new HttpError('unauthorized');
   }

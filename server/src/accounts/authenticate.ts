@@ -10,7 +10,7 @@ export function authenticate(deps: Dependencies): RequestHandler {
   const { db } = deps;
   return async (req, res, next) => {
     const token = req.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1] ?? '';
-    const signIn = await readAccessToken(deps, token);
+    const signIn = readAccessToken(deps, token);
     const row = await activePractitioners(db)
       .where({ id: signIn.practitioner_id })
       .whereExists(db('refresh_tokens').where(signIn))

@@ -2,7 +2,7 @@ import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 
 const BCRYPT_COST = 12;
-// bcrypt runs on libuv's four threads. Filling them would delay every request's token verification.
+// bcrypt runs on libuv's four threads. Filling them would delay file access and image processing.
 const MAX_CONCURRENT_HASHES = 2;
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_HASHES);

@@ -28,7 +28,7 @@ async function issueTokens(
     generation,
     expires_at: fromNow(trx, REFRESH_LIFETIME),
   });
-  return { accessToken: await signAccessToken(deps, signIn), refreshToken };
+  return { accessToken: signAccessToken(deps, signIn), refreshToken };
 }
 
 export async function startSignIn(

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 
 /**
- * Bounds the memory of decoded images, and sharp's share of the four libuv threads that token
- * verification, bcrypt and file access also use.
+ * Bounds the memory of decoded images, and sharp's share of the four libuv threads that bcrypt
+ * and file access also use.
  */
 export const IMAGE_CONCURRENCY = 2;
 
