@@ -5,7 +5,7 @@ import { createControlRoutes } from './controlRoutes';
 import { CONTROLS_PATH, PREVIEW_BASE_PATH } from './controls';
 
 /** Creates the middleware that serves the web build under `PREVIEW_BASE_PATH`. */
-type MiddlewareFactory = (server: Server) => RequestHandler | Promise<RequestHandler>;
+type MiddlewareFactory = (server: Server) => RequestHandler;
 
 /** Starts the stack with the app's web build and the API on one origin. */
 export async function startPreview(
@@ -15,10 +15,10 @@ export async function startPreview(
   const controlRouter = Router();
   const stack = await startStack({
     ...options,
-    async front(server, handleApiRequest) {
+    front(server, handleApiRequest) {
       const handlePreviewRequest = express()
         .use(CONTROLS_PATH, controlRouter)
-        .use(await createAppMiddleware(server));
+        .use(createAppMiddleware(server));
       return (request, response) => {
         if (request.url === '/') request.url = PREVIEW_BASE_PATH;
         if (request.url?.startsWith(PREVIEW_BASE_PATH)) handlePreviewRequest(request, response);

@@ -29,7 +29,9 @@ function createWorkletsPlugin(idPattern: RegExp): Plugin {
           babelrc: false,
           sourceMaps: true,
           parserOpts: { plugins: ['jsx'] },
-          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+          plugins: [
+            ['react-native-worklets/plugin', { omitNativeOnlyData: true, disableSourceMaps: true }],
+          ],
         });
         return { code: result?.code ?? code, map: result?.map };
       },

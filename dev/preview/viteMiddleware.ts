@@ -1,4 +1,5 @@
 import type { RequestHandler } from 'express';
+import once from 'lodash-es/once';
 import type { Server } from 'node:https';
 import path from 'node:path';
 import { PREVIEW_BASE_PATH } from './controls';
@@ -20,8 +21,8 @@ const ALLOWED_PATHS = [
 // The workspace symlinks in node_modules would expose every file under server/.
 const DENIED_GLOBS = ['**/node_modules/@semblante/**', '.env', '.env.*', '*.{pem,key}'];
 
-/** Compiles the app on demand. Hot module replacement uses the TLS port of `server`. */
-export async function createViteMiddleware(server: Server): Promise<RequestHandler> {
+/** Hot module replacement uses the TLS port of `server`. */
+async function startVite(server: Server): Promise<RequestHandler> {
   const { createServer } = await import('vite');
   const vite = await createServer({
     ...createViteConfig('development'),
@@ -41,4 +42,13 @@ export async function createViteMiddleware(server: Server): Promise<RequestHandl
   });
   server.once('close', () => void vite.close());
   return vite.middlewares;
+}
+
+/** Starts Vite on the first request, because its dependency optimization would delay startup. */
+export function createViteMiddleware(server: Server): RequestHandler {
+  const getMiddleware = once(() => startVite(server));
+  return async (request, response, next) => {
+    const handleRequest = await getMiddleware();
+    handleRequest(request, response, next);
+  };
 }
