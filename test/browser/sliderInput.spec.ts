@@ -96,7 +96,7 @@ test('a zone chip zooms in with the divider through the zone', async ({ slider }
   const unzoomed = await slider.getImageBounds();
   await slider.pressKey('Home');
 
-  await slider.tapButton('Zoom to Lips');
+  await slider.clickButton('Zoom to Lips');
 
   const image = await slider.getImageBounds();
   const dividerPoint = await slider.getPagePoint(await slider.getDividerFraction());
@@ -112,7 +112,7 @@ test('Regenerate keeps the divider and the zoom', async ({ slider }) => {
   const initialSource = (await afterImage.getAttribute('src'))!;
   const initialBounds = await slider.getImageBounds();
 
-  await slider.tapButton(/^Regenerate/);
+  await slider.clickButton(/^Regenerate/);
   await expect(afterImage).not.toHaveAttribute('src', initialSource);
   await slider.waitForAnimations();
 
@@ -134,9 +134,9 @@ for (const { key, expected } of [
 }
 
 test('presentation mode exits on a long press, not on a tap', async ({ app, slider }) => {
-  await slider.tapButton('Present to the patient');
+  await slider.clickButton('Present to the patient');
 
-  await slider.tapButton('Hold to exit');
+  await slider.clickButton('Hold to exit');
   await expect(app.getButton('Hold to exit')).toBeVisible();
 
   await slider.holdButton('Hold to exit');

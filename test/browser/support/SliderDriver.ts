@@ -91,8 +91,9 @@ export class SliderDriver {
     await this.waitForAnimations();
   }
 
-  async tapButton(name: string | RegExp) {
-    await this.app.getButton(name).tap();
+  /** Uses the mouse, because Chromium suppresses a touch tap while the previous drag's fling runs. */
+  async clickButton(name: string | RegExp) {
+    await this.app.getButton(name).click();
     await this.waitForAnimations();
   }
 

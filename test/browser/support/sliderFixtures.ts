@@ -54,7 +54,7 @@ export const test = base.extend<{ slider: SliderDriver }, { sharedProjection: Sh
     provideFixture,
   ) => {
     await app.page.setViewportSize(viewport!);
-    await slider.tapButton('Whole face');
+    await slider.clickButton('Whole face');
     await provideFixture(slider);
     expect(consoleErrors, 'console errors').toEqual([]);
   },
