@@ -44,7 +44,7 @@ export function readDevSettings(): StackOptions & { databaseUrl: string } {
     host,
     privateCa,
     databaseUrl,
-    stateFolder: stateDirectory,
+    stateDirectory,
     ...readModelOptions(privateCa),
   };
 }

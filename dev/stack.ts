@@ -17,7 +17,7 @@ const SENDER = 'Semblante <no-reply@example.com>';
 
 export interface StackOptions extends Partial<ServerOptions> {
   /** Keeps the certificate, the token secret and the pictures between runs. */
-  stateFolder?: string;
+  stateDirectory?: string;
 }
 
 export interface Stack {
@@ -26,8 +26,8 @@ export interface Stack {
   spkiHash: string;
   db: Knex;
   databaseUrl: string;
-  stateFolder: string;
-  mediaFolder: string;
+  stateDirectory: string;
+  mediaDirectory: string;
   inbox: Inbox;
   retoucher: ReturnType<typeof createRetoucher>;
   close(): Promise<void>;
@@ -45,17 +45,20 @@ function namesOf(host: string | undefined): string[] {
 
 /**
  * The real server, with a local inbox and the retoucher handed in. What it is not given (database,
- * folder, port) it makes, and removes on close.
+ * directory, port) it makes, and removes on close.
  */
-export async function startStack({ stateFolder, ...options }: StackOptions = {}): Promise<Stack> {
+export async function startStack({
+  stateDirectory,
+  ...options
+}: StackOptions = {}): Promise<Stack> {
   const undo: (() => Promise<unknown>)[] = [];
   async function close(): Promise<void> {
     for (const step of undo.splice(0).reverse()) await step();
   }
-  async function scratchFolder(): Promise<string> {
-    const folder = await mkdtemp(join(tmpdir(), 'semblante-'));
-    undo.push(() => rm(folder, { recursive: true, force: true }));
-    return folder;
+  async function createTempDirectory(): Promise<string> {
+    const directory = await mkdtemp(join(tmpdir(), 'semblante-'));
+    undo.push(() => rm(directory, { recursive: true, force: true }));
+    return directory;
   }
   async function scratchDatabase(): Promise<string> {
     const { url, drop } = await createScratchDatabase();
@@ -64,10 +67,10 @@ export async function startStack({ stateFolder, ...options }: StackOptions = {})
   }
 
   try {
-    stateFolder ??= await scratchFolder();
+    stateDirectory ??= await createTempDirectory();
     const databaseUrl = options.databaseUrl ?? (await scratchDatabase());
     const names = namesOf(options.host);
-    const { certificate, tokenSecret, mediaFolder } = await keptState(stateFolder, names);
+    const { certificate, tokenSecret, mediaDirectory } = await keptState(stateDirectory, names);
     const { ca, spkiHash } = certificate;
     const retoucher = createRetoucher();
     const inbox = await startInbox(certificate);
@@ -78,7 +81,7 @@ export async function startStack({ stateFolder, ...options }: StackOptions = {})
       tokenSecret,
       trustedProxies: [],
       logger: createLogger('silent'),
-      media: createDirectoryMediaStore(mediaFolder),
+      media: createDirectoryMediaStore(mediaDirectory),
       mailer: createSmtpMailer({ url: inbox.url, from: SENDER, privateCa: ca }),
       model: retoucher,
       ...options,
@@ -96,8 +99,8 @@ export async function startStack({ stateFolder, ...options }: StackOptions = {})
       spkiHash,
       db,
       databaseUrl,
-      stateFolder,
-      mediaFolder,
+      stateDirectory,
+      mediaDirectory,
       inbox,
       retoucher,
       close,

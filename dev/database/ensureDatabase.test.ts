@@ -1,6 +1,6 @@
 import { createServer } from 'node:net';
 import { listenForTest } from '../../test/support/loopback';
-import { scratchFolder } from '../../test/support/scratchFolder';
+import { createTempDirectory } from '../../test/support/tempDirectory';
 import { runStatement } from './administer';
 import { ensureDatabase } from './ensureDatabase';
 import { createScratchDatabase } from './scratchDatabase';
@@ -31,7 +31,7 @@ it('creates a missing database', async () => {
 });
 
 it('rejects with instructions to start PostgreSQL when no server is running', async () => {
-  const emptyDirectory = scratchFolder();
+  const emptyDirectory = createTempDirectory();
 
   await expect(ensureDatabase(`postgres:///records?host=${emptyDirectory}`)).rejects.toThrow(
     /^PostgreSQL is not running at .*\. Start it, or set DATABASE_URL.*$/,

@@ -18,7 +18,7 @@ export async function launchChromium(stack: Stack): Promise<void> {
     executablePath,
     [
       ...args,
-      `--user-data-dir=${path.join(stack.stateFolder, 'chromium')}`,
+      `--user-data-dir=${path.join(stack.stateDirectory, 'chromium')}`,
       `--window-size=${PHONE_VIEWPORT.width},${PHONE_VIEWPORT.height}`,
       `--app=${stack.origin}`,
     ],

@@ -1,14 +1,14 @@
 import { X509Certificate } from 'node:crypto';
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { scratchFolder } from '../../test/support/scratchFolder';
+import { createTempDirectory } from '../../test/support/tempDirectory';
 import { createAuthority } from './authority';
 import { keptState } from './keptState';
 
 it('keeps the certificate and the token secret between runs, and shares none between folders', async () => {
-  const folder = scratchFolder();
+  const folder = createTempDirectory();
   const first = await keptState(folder);
-  const other = await keptState(scratchFolder());
+  const other = await keptState(createTempDirectory());
 
   expect(await keptState(folder)).toEqual(first);
   expect(other.tokenSecret).not.toBe(first.tokenSecret);
@@ -16,7 +16,7 @@ it('keeps the certificate and the token secret between runs, and shares none bet
 });
 
 it("writes the leaf's key alone, for its owner's eyes only", async () => {
-  const folder = join(scratchFolder(), 'state');
+  const folder = join(createTempDirectory(), 'state');
   const { keyFile } = (await keptState(folder)).certificate;
 
   const written = readdirSync(dirname(keyFile)).map(name => join(dirname(keyFile), name));
@@ -28,7 +28,7 @@ it("writes the leaf's key alone, for its owner's eyes only", async () => {
 });
 
 it('makes a new certificate for a new host, and keeps it for runs without that host', async () => {
-  const folder = scratchFolder();
+  const folder = createTempDirectory();
   const before = await keptState(folder);
 
   const after = await keptState(folder, ['192.0.2.7', 'desk.local']);
@@ -41,7 +41,7 @@ it('makes a new certificate for a new host, and keeps it for runs without that h
 });
 
 it('replaces a certificate that has expired', async () => {
-  const folder = scratchFolder();
+  const folder = createTempDirectory();
   const expired = await (await createAuthority()).issue({ validFromDay: -9, validToDay: -1 });
   writeFileSync((await keptState(folder)).certificate.certFile, expired.cert);
 

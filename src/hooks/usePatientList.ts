@@ -35,9 +35,9 @@ function useServerPages(query: string, pages: number): Remote {
   const [last, setLast] = useState<{ search: object; pages: number; remote: Remote }>();
 
   useEffect(() => {
-    let wanted = true;
+    let isCurrentRequest = true;
     const end = (remote: Remote): void => {
-      if (wanted) setLast({ search, pages, remote });
+      if (isCurrentRequest) setLast({ search, pages, remote });
     };
     if (online) {
       search.fetch(pages).then(
@@ -46,7 +46,7 @@ function useServerPages(query: string, pages: number): Remote {
       );
     }
     return () => {
-      wanted = false;
+      isCurrentRequest = false;
     };
   }, [online, search, pages]);
 

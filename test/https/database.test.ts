@@ -8,7 +8,7 @@ import { createAuthority, type Authority } from '../../dev/tls';
 import { connectDatabase, connectionOptions } from '../../server/src/database/connection';
 import { createLogger } from '../../server/src/logging/logger';
 import { startWiretap } from '../support/loopback';
-import { scratchFolder } from '../support/scratchFolder';
+import { createTempDirectory } from '../support/tempDirectory';
 import { UNTRUSTED_PEERS } from '../support/untrustedPeers';
 import { startDatabaseFront } from './peers';
 
@@ -45,31 +45,31 @@ async function queryThrough(port: number, connection: ClientConfig, sql = 'selec
 
 describe.each(WAYS_TO_ASK_FOR_LESS)('a remote database, at an address ending in "%s",', query => {
   it('hears nothing if it has no TLS', async () => {
-    const { port, heard } = await startDatabaseFront(null);
+    const { port, received } = await startDatabaseFront(null);
 
     await expect(queryThrough(port, connectionOptions(REMOTE + query))).rejects.toThrow(
       /does not support SSL/,
     );
-    expect(heard).toEqual([]);
+    expect(received).toEqual([]);
   });
 
   it('hears nothing if its certificate cannot be verified', async () => {
-    const { port, heard } = await startDatabaseFront(await authority.issue());
+    const { port, received } = await startDatabaseFront(await authority.issue());
 
     await expect(queryThrough(port, connectionOptions(REMOTE + query))).rejects.toThrow(
       /unable to verify/,
     );
-    expect(heard).toEqual([]);
+    expect(received).toEqual([]);
   });
 });
 
 it.each(UNTRUSTED_PEERS)('a remote database with %s hears nothing', async (_fault, tls) => {
-  const { port, heard } = await startDatabaseFront(await tls(authority));
+  const { port, received } = await startDatabaseFront(await tls(authority));
 
   await expect(queryThrough(port, connectionOptions(REMOTE, authority.ca))).rejects.toThrow(
     /certificate|protocol version/,
   );
-  expect(heard).toEqual([]);
+  expect(received).toEqual([]);
 });
 
 it.each(['the private CA', 'sslrootcert'])(
@@ -79,7 +79,7 @@ it.each(['the private CA', 'sslrootcert'])(
     const { host, port, user, password, database } = new Client(connectionOptions(scratch.url));
     const real = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
     const wire = await startWiretap((await startDatabaseFront(await authority.issue(), real)).port);
-    const caFile = join(scratchFolder(), 'ca.pem');
+    const caFile = join(createTempDirectory(), 'ca.pem');
     writeFileSync(caFile, authority.ca);
     const remote =
       trust === 'sslrootcert'

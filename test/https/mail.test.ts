@@ -14,40 +14,44 @@ beforeAll(async () => {
 });
 
 async function sendTo(options: SMTPServerOptions, { scheme = 'smtp', query = '' } = {}) {
-  const { port, heard } = await startMailServer(options);
+  const { port, received } = await startMailServer(options);
   const wire = await startWiretap(port);
   const url = `${scheme}://clinic%40example.com:p%40ss%2Fword@127.0.0.1:${wire.port}${query}`;
   const mailer = createSmtpMailer({ url, from: 'no-reply@example.com', privateCa: authority.ca });
   const error = await mailer.send(MAIL).catch(reason => reason);
-  return { error, heard, wire: wire.seen() };
+  return { error, received, wire: wire.seen() };
 }
 
 it.each(['smtp', 'smtps'])('delivers over %s with nothing readable on the wire', async scheme => {
   const server = { ...(await authority.issue()), secure: scheme === 'smtps' };
 
-  const { error, heard, wire } = await sendTo(server, { scheme });
+  const { error, received, wire } = await sendTo(server, { scheme });
 
   expect(error).toBeUndefined();
-  expect(heard).toEqual(['clinic@example.com p@ss/word', MAIL.to, expect.stringMatching('481516')]);
+  expect(received).toEqual([
+    'clinic@example.com p@ss/word',
+    MAIL.to,
+    expect.stringMatching('481516'),
+  ]);
   expect(wire).not.toMatch(SECRETS);
 });
 
 it.each(['', '?requireTLS=false&ignoreTLS=true'])(
   'sends nothing to a server with no STARTTLS %s',
   async query => {
-    const { error, heard, wire } = await sendTo({ disabledCommands: ['STARTTLS'] }, { query });
+    const { error, received, wire } = await sendTo({ disabledCommands: ['STARTTLS'] }, { query });
 
     expect(error).toMatchObject({ code: 'ETLS' });
-    expect(heard).toEqual([]);
+    expect(received).toEqual([]);
     expect(wire).not.toMatch(SECRETS);
   },
 );
 
 it.each(UNTRUSTED_PEERS)('sends nothing to a server with %s', async (_fault, tls) => {
-  const { error, heard, wire } = await sendTo(await tls(authority));
+  const { error, received, wire } = await sendTo(await tls(authority));
 
   expect(error).toBeDefined();
-  expect(heard).toEqual([]);
+  expect(received).toEqual([]);
   expect(wire).toMatch('Ready to start TLS');
   expect(wire).not.toMatch(SECRETS);
 });

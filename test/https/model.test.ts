@@ -27,7 +27,7 @@ it('reaches a model under a private CA with nothing readable on the wire', async
 
   expect(String(await editAt(`https://127.0.0.1:${wire.port}`))).toBe('the edit');
 
-  expect(String(model.heard[0].body)).toMatch('the face');
+  expect(String(model.received[0].body)).toMatch('the face');
   expect(wire.seen()).not.toMatch(/the (face|key|prompt)/);
 });
 
@@ -44,7 +44,7 @@ it.each(UNTRUSTED_PEERS)('sends no face to a model with %s', async (_fault, tls)
   await expect(editAt(model.origin)).rejects.toThrow();
 
   expect(model.sockets).toHaveLength(1);
-  expect(model.heard).toEqual([]);
+  expect(model.received).toEqual([]);
 });
 
 it('follows no redirect to http', async () => {
@@ -53,7 +53,7 @@ it('follows no redirect to http', async () => {
 
   await expect(editAt(model.origin)).rejects.toThrow();
 
-  expect(model.heard).toHaveLength(1);
+  expect(model.received).toHaveLength(1);
   expect(elsewhere.sockets).toHaveLength(0);
 });
 

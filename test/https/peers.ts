@@ -6,26 +6,26 @@ import { listenForTest } from '../support/loopback';
 
 /** A mail server that would gladly take a login and a message in the clear. */
 export async function startMailServer(options: SMTPServerOptions) {
-  const heard: string[] = [];
+  const received: string[] = [];
   const smtp = new SMTPServer({
     ...options,
     allowInsecureAuth: true,
     authOptional: true,
     disableReverseLookup: true,
     onAuth({ username, password }, _session, done) {
-      heard.push(`${username} ${password}`);
+      received.push(`${username} ${password}`);
       done(null, { user: username });
     },
     onRcptTo({ address }, _session, done) {
-      heard.push(address);
+      received.push(address);
       done();
     },
     async onData(stream, _session, done) {
-      heard.push(await text(stream));
+      received.push(await text(stream));
       done();
     },
   }).on('error', () => {});
-  return { ...(await listenForTest(smtp.server)), server: smtp.server, heard };
+  return { ...(await listenForTest(smtp.server)), server: smtp.server, received };
 }
 
 /**
@@ -33,8 +33,8 @@ export async function startMailServer(options: SMTPServerOptions) {
  * follows, and passes it on to a real server if given one.
  */
 export async function startDatabaseFront(tls: SecureContextOptions | null, real?: NetConnectOpts) {
-  const heard: string[] = [];
-  const keep = (bytes: Buffer) => heard.push(bytes.toString());
+  const received: string[] = [];
+  const keep = (bytes: Buffer) => received.push(bytes.toString());
   const secured = createTlsServer({ ...tls }, client => {
     client.on('data', keep).on('error', () => {});
     if (!real) return void client.once('data', () => client.end());
@@ -51,5 +51,5 @@ export async function startDatabaseFront(tls: SecureContextOptions | null, real?
       else socket.on('data', keep);
     }),
   );
-  return { ...(await listenForTest(front)), heard };
+  return { ...(await listenForTest(front)), received };
 }

@@ -85,7 +85,7 @@ it('serves, mails, outlives cut database connections, and finishes its requests 
 
 it('several servers can start at once on one empty database', async () => {
   const empty = await createScratchDatabase();
-  const options = { databaseUrl: empty.url, stateFolder: stack.stateFolder };
+  const options = { databaseUrl: empty.url, stateDirectory: stack.stateDirectory };
 
   const starts = await Promise.allSettled([1, 2, 3].map(() => startStack(options)));
   await Promise.all(starts.map(start => start.status === 'fulfilled' && start.value.close()));

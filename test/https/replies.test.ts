@@ -104,7 +104,7 @@ it.each([
   async (trustedProxies, caller) => {
     const { origin, ca, close } = await startStack({
       databaseUrl: stack.databaseUrl,
-      stateFolder: stack.stateFolder,
+      stateDirectory: stack.stateDirectory,
       trustedProxies,
       front: (_server, api) => (request, response) => {
         api(request, response);

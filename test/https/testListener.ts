@@ -7,7 +7,7 @@ import { createAuthority, type KeyPair } from '../../dev/tls';
 import { createLogger } from '../../server/src/logging/logger';
 import type { CertificateFiles } from '../../server/src/tls/certificate';
 import { createListener } from '../../server/src/tls/listener';
-import { scratchFolder } from '../support/scratchFolder';
+import { createTempDirectory } from '../support/tempDirectory';
 import { ANY_CIPHER } from '../support/untrustedPeers';
 
 export const OLD_TLS = { minVersion: 'TLSv1', maxVersion: 'TLSv1.1', ciphers: ANY_CIPHER } as const;
@@ -24,7 +24,7 @@ function writeFileAtomically(filePath: string, contents: string): void {
 
 export function writeKeyPair(
   { cert, key }: KeyPair,
-  directory = scratchFolder(),
+  directory = createTempDirectory(),
 ): CertificateFiles {
   const files = { certFile: join(directory, 'cert.pem'), keyFile: join(directory, 'key.pem') };
   writeFileAtomically(files.certFile, cert);
@@ -59,7 +59,7 @@ export async function startListener({
 } = {}) {
   const authority = await createAuthority(keyType);
   const first = await authority.issue();
-  const folder = scratchFolder();
+  const folder = createTempDirectory();
   const certificate = { ...writeKeyPair(first, folder), checkEveryMs: 10 };
 
   const log = new EventEmitter();

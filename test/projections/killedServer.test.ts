@@ -15,7 +15,7 @@ const interruptedSessions: TestSession[] = [];
 const TEST_COUNT = 3;
 
 beforeAll(async () => {
-  const { certificate } = await keptState(stack.stateFolder);
+  const { certificate } = await keptState(stack.stateDirectory);
   const unresponsiveModel = await startEndpoint(certificate, () => {});
   const settings = { ...(await getProductionSettings(stack)), MODEL_URL: unresponsiveModel.origin };
   const server = spawnServer(settings);
@@ -33,7 +33,7 @@ beforeAll(async () => {
     interruptedSessions.push(session);
   }
   const requestsSettled = Promise.allSettled(requests);
-  await waitUntil(() => expect(unresponsiveModel.heard).toHaveLength(TEST_COUNT));
+  await waitUntil(() => expect(unresponsiveModel.received).toHaveLength(TEST_COUNT));
   server.child.kill('SIGKILL');
   await requestsSettled;
 });

@@ -25,7 +25,7 @@ beforeAll(async () => {
 });
 
 async function startModelServer(handler: Answer, { path = '', apiKey = '' } = {}) {
-  const { origin, heard: requests, sockets } = await startEndpoint(keyPair, handler);
+  const { origin, received: requests, sockets } = await startEndpoint(keyPair, handler);
   const settings = { url: origin + path, name: 'clinic-model', apiKey, ca: authority.ca };
   return { model: createImageEditsModel(settings), requests, sockets };
 }

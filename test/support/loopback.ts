@@ -39,17 +39,23 @@ export const redirect =
 
 /** A web server that keeps every request it gets. With no certificate it speaks cleartext. */
 export async function startEndpoint(tls: SecureContextOptions | null, reply = json(200, {})) {
-  const heard: RecordedRequest[] = [];
+  const received: RecordedRequest[] = [];
   const server = tls ? httpsServer(tls) : httpServer();
   server.on('request', (request, response) => {
     const { method, url, headers } = request;
     const record = { method, url, headers, body: Buffer.alloc(0) };
-    heard.push(record);
+    received.push(record);
     request.on('data', chunk => (record.body = Buffer.concat([record.body, chunk])));
     request.on('end', () => reply(response, record));
   });
   const { port, sockets } = await listenForTest(server);
-  return { origin: `${tls ? 'https' : 'http'}://127.0.0.1:${port}`, port, heard, sockets, server };
+  return {
+    origin: `${tls ? 'https' : 'http'}://127.0.0.1:${port}`,
+    port,
+    received,
+    sockets,
+    server,
+  };
 }
 
 /** Relays to a loopback port and keeps every byte, as someone on the same Wi-Fi would. */

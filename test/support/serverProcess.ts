@@ -9,16 +9,16 @@ afterAll(() => children.forEach(child => child.kill('SIGKILL')));
 
 /** Returns the environment for a process that shares the database, media, keys and inbox of `stack`. */
 export async function getProductionSettings(
-  stack: Pick<Stack, 'stateFolder' | 'databaseUrl' | 'mediaFolder' | 'inbox' | 'origin'>,
+  stack: Pick<Stack, 'stateDirectory' | 'databaseUrl' | 'mediaDirectory' | 'inbox' | 'origin'>,
 ) {
-  const { certificate, tokenSecret } = await keptState(stack.stateFolder);
+  const { certificate, tokenSecret } = await keptState(stack.stateDirectory);
   return {
     DATABASE_URL: stack.databaseUrl,
     TLS_CERT_FILE: certificate.certFile,
     TLS_KEY_FILE: certificate.keyFile,
     PRIVATE_CA_FILE: certificate.caFile,
     TOKEN_SECRET: tokenSecret,
-    MEDIA_DIRECTORY: stack.mediaFolder,
+    MEDIA_DIRECTORY: stack.mediaDirectory,
     SMTP_URL: stack.inbox.url,
     MAIL_FROM: 'Semblante <no-reply@example.com>',
     // Tests that generate must serve a model at `origin` or override MODEL_URL.

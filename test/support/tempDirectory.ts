@@ -2,12 +2,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const folders: string[] = [];
-afterAll(() => folders.forEach(folder => rmSync(folder, { recursive: true, force: true })));
+const directories: string[] = [];
 
-/** An empty folder that is removed when the test file ends. */
-export function scratchFolder() {
-  const folder = mkdtempSync(join(tmpdir(), 'semblante-test-'));
-  folders.push(folder);
-  return folder;
+afterAll(() => {
+  for (const directory of directories) rmSync(directory, { recursive: true, force: true });
+});
+
+/** Returns an empty directory that is removed after the test file. */
+export function createTempDirectory() {
+  const directory = mkdtempSync(join(tmpdir(), 'semblante-test-'));
+  directories.push(directory);
+  return directory;
 }

@@ -2,7 +2,7 @@ import { readdir } from 'node:fs/promises';
 import type { Stack } from '../../dev/stack';
 import { waitUntil } from './waitUntil';
 
-export type ServerStorage = Pick<Stack, 'db' | 'mediaFolder'>;
+export type ServerStorage = Pick<Stack, 'db' | 'mediaDirectory'>;
 
 interface DumpedRow {
   table: string;
@@ -22,8 +22,8 @@ export async function dumpDatabaseRows({ db }: ServerStorage): Promise<DumpedRow
 }
 
 /** Returns the sorted names of all files in the media directory. */
-export async function listMediaFiles({ mediaFolder }: ServerStorage) {
-  const entries = await readdir(mediaFolder, { recursive: true, withFileTypes: true });
+export async function listMediaFiles({ mediaDirectory }: ServerStorage) {
+  const entries = await readdir(mediaDirectory, { recursive: true, withFileTypes: true });
   const files = entries.filter(entry => entry.isFile());
   return files.map(file => file.name).sort();
 }

@@ -1,10 +1,10 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createAuthority } from '../../../dev/tls';
-import { scratchFolder } from '../../../test/support/scratchFolder';
+import { createTempDirectory } from '../../../test/support/tempDirectory';
 import { readSettings } from './readSettings';
 
-const directory = scratchFolder();
+const directory = createTempDirectory();
 const REQUIRED = {
   DATABASE_URL: 'postgres://clinic:secret@db.example.com/records',
   TLS_CERT_FILE: '/etc/semblante/cert.pem',

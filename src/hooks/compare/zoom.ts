@@ -72,9 +72,9 @@ export function viewOfZone(fit: Fit, zone: Box): { zoom: Zoom; divider: number }
   const { viewport } = fit;
   const atRest = placeBox(fit, NO_ZOOM, zone);
   const filling = Math.min(viewport.width / atRest.width, viewport.height / atRest.height);
-  const wanted = Math.min(filling, Math.max(filling * ZONE_SHARE, LEAST_ZONE_ZOOM));
+  const targetScale = Math.min(filling, Math.max(filling * ZONE_SHARE, LEAST_ZONE_ZOOM));
   const zoom = settleZoom(fit, {
-    scale: clamp(wanted, 1, MAX_SCALE),
+    scale: clamp(targetScale, 1, MAX_SCALE),
     x: zone.x + zone.width / 2,
     y: zone.y + zone.height / 2,
   });

@@ -9,7 +9,7 @@ afterEach(() => jest.useRealTimers());
 
 describe.each(PLATFORMS)('on %s', platform => {
   it('a silent server is a timeout, and the connection is given up', async () => {
-    const { account, server, heard } = await phoneAndServer(platform, silence);
+    const { account, server, received } = await phoneAndServer(platform, silence);
     const call = account.getAccount();
     const [, response] = await once(server, 'request');
     const givenUp = once(response, 'close');
@@ -18,7 +18,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 
     await expectAllToFail([call], { code: 'timeout', status: null });
     await givenUp;
-    expect(heard).toHaveLength(1);
+    expect(received).toHaveLength(1);
   });
 
   it('a download that stalls halfway is a timeout, and leaves nothing', async () => {
@@ -34,7 +34,7 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 
   it('a slow generation is waited for, and is sent once', async () => {
-    const { account, server, heard } = await phoneAndServer(platform, silence);
+    const { account, server, received } = await phoneAndServer(platform, silence);
     const call = account.generateProjection('s1', PROJECTION, 'drafts/frontal.jpg');
     const [, response] = await once(server, 'request');
 
@@ -42,12 +42,12 @@ describe.each(PLATFORMS)('on %s', platform => {
     response.end('{"id":"g1"}');
 
     expect(await call).toEqual({ id: 'g1' });
-    expect(heard).toHaveLength(1);
+    expect(received).toHaveLength(1);
     expect(jest.getTimerCount()).toBe(0);
   });
 
   it('closing the account cancels what is in flight and sends nothing more', async () => {
-    const { account, server, heard, newFiles } = await phoneAndServer(platform, silence);
+    const { account, server, received, newFiles } = await phoneAndServer(platform, silence);
     const inFlight = account.getAccount();
     const [, response] = await once(server, 'request');
     const givenUp = once(response, 'close');
@@ -57,7 +57,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 
     await expectAllToFail([inFlight, starting, account.getPatient('p1')], { code: 'cancelled' });
     await givenUp;
-    expect(heard).toHaveLength(1);
+    expect(received).toHaveLength(1);
     expect(newFiles()).toEqual([]);
   });
 

@@ -26,7 +26,7 @@ describe.each(PLATFORMS)('on %s, the app', platform => {
 
     expect(wire.seen()).not.toBe('');
     expect(wire.seen()).not.toMatch(/access-1|Souza|password|patients/);
-    expect(cleartext.heard).toEqual([]);
+    expect(cleartext.received).toEqual([]);
   });
 
   it.each(UNTRUSTED_PEERS)('sends nothing to a server with %s', async (_fault, tls) => {
@@ -36,7 +36,7 @@ describe.each(PLATFORMS)('on %s, the app', platform => {
     await expectAllToFail(everyKind(), NO_CONNECTION);
 
     expect(impostor.sockets).not.toHaveLength(0);
-    expect(impostor.heard).toEqual([]);
+    expect(impostor.received).toEqual([]);
     expect(access.onRejected).not.toHaveBeenCalled();
   });
 
@@ -51,7 +51,7 @@ describe.each(PLATFORMS)('on %s, the app', platform => {
 
     await expectAllToFail(phone.everyKind(), NO_CONNECTION);
 
-    expect(phone.heard).not.toEqual([]);
+    expect(phone.received).not.toEqual([]);
     expect(elsewhere.sockets).toHaveLength(0);
     expect(phone.newFiles()).toEqual([]);
   });
@@ -90,11 +90,11 @@ describe.each(PLATFORMS)('on %s, the app', platform => {
     ["a gateway's 404", answer(404, 'text/plain', 'no such service')],
     ["a load balancer's 502", answer(502, 'text/html', '<h1>Bad Gateway</h1>')],
   ])('takes %s for a failed connection, never a result or a sign-out', async (_what, reply) => {
-    const { everyKind, access, newFiles, heard } = await phoneAndServer(platform, reply);
+    const { everyKind, access, newFiles, received } = await phoneAndServer(platform, reply);
 
     await expectAllToFail(everyKind(), NO_CONNECTION);
 
-    expect(heard.map(({ url }) => url)).not.toContain('/auth/refresh');
+    expect(received.map(({ url }) => url)).not.toContain('/auth/refresh');
     expect(access.onRejected).not.toHaveBeenCalled();
     expect(newFiles()).toEqual([]);
   });

@@ -20,7 +20,7 @@ async function withExpiredToken(refreshes: Answer[], onOldToken = expired) {
     const reply = isPicture ? answer(200, 'image/jpeg', PHOTO) : json(200, { id: 'p1', items: [] });
     return reply(response, request);
   });
-  return { ...phone, sentTo: (path: string) => phone.heard.filter(({ url }) => url === path) };
+  return { ...phone, sentTo: (path: string) => phone.received.filter(({ url }) => url === path) };
 }
 
 it('calls that meet an expired token share one refresh, and each is repeated whole', async () => {

@@ -16,12 +16,15 @@ const picture = answer(200, 'image/jpeg', PHOTO);
 describe.each(PLATFORMS)('on %s', platform => {
   it('text goes both ways unchanged, with the token in a header only', async () => {
     const changes = { name: 'João D’Ávila 🙂', notes: 'a "line"\nand another' };
-    const { account, heard } = await phoneAndServer(platform, json(200, { id: 'p1', ...changes }));
+    const { account, received } = await phoneAndServer(
+      platform,
+      json(200, { id: 'p1', ...changes }),
+    );
 
     expect(await account.updatePatient('p1', changes)).toEqual({ id: 'p1', ...changes });
 
-    expect(JSON.parse(heard[0].body.toString())).toEqual(changes);
-    expect(heard[0]).toMatchObject({
+    expect(JSON.parse(received[0].body.toString())).toEqual(changes);
+    expect(received[0]).toMatchObject({
       method: 'PUT',
       url: '/patients/p1',
       headers: { authorization: 'Bearer access-1', 'content-type': 'application/json' },
@@ -32,20 +35,20 @@ describe.each(PLATFORMS)('on %s', platform => {
     ["d'Ávila & Sá #1 100% a+b [x]/?", "d'Ávila & Sá #1 100% a+b [x]/?"],
     ['half an emoji \ud83d', 'half an emoji'],
   ])('the search text %j is sent as one query parameter', async (q, expected) => {
-    const { account, heard, origin } = await phoneAndServer(platform, json(200, { items: [] }));
+    const { account, received, origin } = await phoneAndServer(platform, json(200, { items: [] }));
 
     await account.listPatients({ q, cursor: undefined });
 
-    expect([...new URL(origin + heard[0].url).searchParams]).toEqual([['q', expected]]);
+    expect([...new URL(origin + received[0].url).searchParams]).toEqual([['q', expected]]);
   });
 
   it('an upload is a form of the JSON and the photo, byte for byte', async () => {
-    const { account, heard } = await phoneAndServer(platform, json(201, CAPTURE));
+    const { account, received } = await phoneAndServer(platform, json(201, CAPTURE));
 
     await account.uploadCapture('s1', CAPTURE, 'drafts/frontal.jpg');
 
-    const headers = { 'content-type': heard[0].headers['content-type']! };
-    const form = await new Response(heard[0].body, { headers }).formData();
+    const headers = { 'content-type': received[0].headers['content-type']! };
+    const form = await new Response(received[0].body, { headers }).formData();
     expect(JSON.parse(form.get('request') as string)).toEqual(CAPTURE);
     expect(Buffer.from(await (form.get('photo') as File).arrayBuffer())).toEqual(PHOTO);
   });

@@ -32,7 +32,7 @@ describe.each([
   ['not a directory', (directory: string) => writeFile(directory, '')],
 ])('while the media directory is %s', (_description, createReplacement) => {
   async function runDuringOutage<Result>(action: () => Promise<Result>) {
-    const directory = stack.mediaFolder;
+    const directory = stack.mediaDirectory;
     await rename(directory, `${directory}.unmounted`);
     await createReplacement(directory);
     try {

@@ -4,13 +4,13 @@ import { keptState } from '../../../dev/tls';
 import { connectDatabase, connectionOptions } from '../../../server/src/database/connection';
 import { createLogger } from '../../../server/src/logging/logger';
 import { encodeModelResponse, startMockModelServer } from '../../support/mockModelServer';
-import { scratchFolder } from '../../support/scratchFolder';
+import { createTempDirectory } from '../../support/tempDirectory';
 import { getProductionSettings, spawnServer } from '../../support/serverProcess';
 
 /** Creates the database, media directory, SMTP server and model that server processes share. */
 export async function createDeployment() {
-  const stateDirectory = scratchFolder();
-  const { certificate, mediaFolder } = await keptState(stateDirectory);
+  const stateDirectory = createTempDirectory();
+  const { certificate, mediaDirectory } = await keptState(stateDirectory);
   const database = await createScratchDatabase();
   const db = connectDatabase(connectionOptions(database.url), createLogger('silent'));
   const inbox = await startInbox(certificate);
@@ -18,10 +18,10 @@ export async function createDeployment() {
   const onModelRequest = jest.fn(encodeModelResponse);
   const model = await startMockModelServer(certificate, onModelRequest);
   const settings = await getProductionSettings({
-    stateFolder: stateDirectory,
+    stateDirectory,
     databaseUrl: database.url,
     origin: model.url,
-    mediaFolder,
+    mediaDirectory,
     inbox,
   });
   const processes: ReturnType<typeof spawnServer>[] = [];
@@ -44,7 +44,7 @@ export async function createDeployment() {
     await database.drop();
   }
 
-  return { db, mediaFolder, inbox, onModelRequest, startProcess, close };
+  return { db, mediaDirectory, inbox, onModelRequest, startProcess, close };
 }
 export type Deployment = Awaited<ReturnType<typeof createDeployment>>;
 export type ServerProcess = Awaited<ReturnType<Deployment['startProcess']>>;
